@@ -19,14 +19,14 @@ interface PaceOptions {
 }
 
 export function createPace({ signal, onProgress }: PaceOptions = {}): Pace {
-  let sliceEnd = performance.now() + SLICE_MS;
+  let sliceEnd = Date.now() + SLICE_MS;
   return {
-    due: () => performance.now() >= sliceEnd,
+    due: () => Date.now() >= sliceEnd,
     async rest(fraction) {
       if (!signal?.aborted) onProgress?.(fraction);
       await new Promise<void>((resolve) => setTimeout(resolve, 0));
       if (signal?.aborted) throw new Cancelled();
-      sliceEnd = performance.now() + SLICE_MS;
+      sliceEnd = Date.now() + SLICE_MS;
     },
   };
 }
