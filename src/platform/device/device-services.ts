@@ -1,0 +1,26 @@
+import { randomUUID } from "expo-crypto";
+import { selectionAsync } from "expo-haptics";
+import { getLocales } from "expo-localization";
+import { regionOf } from "@/base/region";
+import type { Services } from "@/platform/services";
+import { files } from "./files";
+import { createGraphics } from "./graphics";
+import { pickers } from "./pickers";
+import { print } from "./print";
+import { records } from "./records";
+import { share } from "./share";
+
+export function createDeviceServices(): Services {
+  return {
+    records,
+    files,
+    pickers,
+    print,
+    share,
+    graphics: createGraphics(),
+    region: regionOf(getLocales()[0]),
+    tick: () => void selectionAsync(),
+    now: () => new Date(),
+    newId: randomUUID,
+  };
+}
