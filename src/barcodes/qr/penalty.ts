@@ -1,0 +1,116 @@
+/**
+ * The standard's four rules for how hard a masked code is to scan. Each function scores the XOR of
+ * two grids, and walks down one strip at a time, judging its 32 columns at once. This is most of
+ * the cost of a code, and the phone's engine inlines nothing, so the inner loops make no calls.
+ */
+import type { Grid } from "./grid";
+
+const BLOCK_POINTS = 3;
+const FINDER_POINTS = 40;
+const BALANCE_POINTS = 10;
+
+const BIT_COUNTS = bitCounts();
+
+/** How many bits are set in each 16-bit number. Copying whole rows keeps it cheap at start-up. */
+function bitCounts(): Uint8Array {
+  const inByte = new Uint8Array(256);
+  for (let i = 1; i < 256; i++) inByte[i] = inByte[i >> 1]! + (i & 1);
+  const rows: Uint8Array[] = [];
+  const counts = new Uint8Array(256 * 256);
+  inByte.forEach((high, i) =>
+    counts.set((rows[high] ??= inByte.map((low) => high + low)), i * 256),
+  );
+  return counts;
+}
+
+function lowBits(count: number): number {
+  return count >= 32 ? -1 : ~(-1 << count);
+}
+
+/** Rules 1 and 3, down the columns: runs of five or more, and look-alikes of a finder pattern. */
+export function columnPenalty(
+  { side, stride, words: data }: Grid,
+  { words: overlay }: Grid,
+): number {
+  const counts = BIT_COUNTS;
+  let points = 0;
+  for (let x = 0, top = 0; x < side; x += 32, top += stride) {
+    const columns = lowBits(side - x);
+    const bottom = top + side;
+    let above = data[top]! ^ overlay[top]!;
+    // Each of these marks the columns that end, at the row above, in what its name says.
+    let run2 = 0,
+      run3 = 0,
+      run4 = 0,
+      run5 = 0;
+    let finder2 = 0,
+      finder3 = 0,
+      finder4 = 0,
+      finder5 = 0,
+      finder6 = 0;
+    for (let i = top + 1; i < bottom; i++) {
+      const dark = data[i]! ^ overlay[i]!;
+      const same = dark ^ above ^ columns;
+
+      // A run scores 3 on reaching five modules, and 1 for each after that.
+      const long = run4 & same;
+      if (long) {
+        const fresh = long & ~run5;
+        points +=
+          counts[long & 0xffff]! +
+          counts[long >>> 16]! +
+          (counts[fresh & 0xffff]! + counts[fresh >>> 16]!) * 2;
+      }
+      run5 = long;
+      run4 = run3 & same;
+      run3 = run2 & same;
+      run2 = same;
+
+      // A finder reads dark, light, dark, dark, dark, light, dark.
+      const finder = finder6 & dark;
+      if (finder) {
+        // It scores with four light modules on either side, and the quiet zone is light.
+        let before = 0;
+        let after = 0;
+        for (let j = i - 7; j > i - 11 && j >= top; j--) before |= data[j]! ^ overlay[j]!;
+        for (let j = i + 1; j < i + 5 && j < bottom; j++) after |= data[j]! ^ overlay[j]!;
+        const exposed = finder & ~(before & after);
+        points += (counts[exposed & 0xffff]! + counts[exposed >>> 16]!) * FINDER_POINTS;
+      }
+      finder6 = finder5 & ~dark;
+      finder5 = finder4 & dark;
+      finder4 = finder3 & dark;
+      finder3 = finder2 & dark;
+      finder2 = above & ~dark;
+      above = dark;
+    }
+  }
+  return points;
+}
+
+/** Rules 2 and 4: 2 × 2 blocks of one colour, and each 5% by which dark strays from half. */
+export function areaPenalty({ side, stride, words: data }: Grid, { words: overlay }: Grid): number {
+  const counts = BIT_COUNTS;
+  let blocks = 0;
+  let darkModules = 0;
+  for (let x = 0, top = 0; x < side; x += 32, top += stride) {
+    const withNeighbour = lowBits(side - x - 1);
+    const lastStrip = x + 32 >= side;
+    const bottom = top + side;
+    let above = 0;
+    let pairsAbove = 0;
+    for (let i = top; i < bottom; i++) {
+      const dark = data[i]! ^ overlay[i]!;
+      const beyond = lastStrip ? 0 : (data[i + stride]! ^ overlay[i + stride]!) << 31;
+      const pairs = withNeighbour & ~(dark ^ (beyond | (dark >>> 1)));
+      const block = pairs & pairsAbove & ~(dark ^ above);
+      blocks += counts[block & 0xffff]! + counts[block >>> 16]!;
+      darkModules += counts[dark & 0xffff]! + counts[dark >>> 16]!;
+      above = dark;
+      pairsAbove = pairs;
+    }
+  }
+  const area = side * side;
+  const steps = Math.floor(Math.abs(20 * darkModules - 10 * area) / area);
+  return blocks * BLOCK_POINTS + steps * BALANCE_POINTS;
+}
