@@ -12,16 +12,23 @@ interface ShortBars {
   includes(module: number): boolean;
 }
 
+/** Heights are whole rows of about a module. A flat box needs finer ones to place its short bars. */
+const MIN_ROWS = 20;
+
 export function moduleCount(widths: Widths): number {
   let count = 0;
   for (let i = 0; i < widths.length; i++) count += Number(widths[i]);
   return count;
 }
 
-/** Bars that span `box` exactly: the quiet zones lie outside it. */
+/**
+ * Bars that span `box` exactly: the quiet zones lie outside it. They are strokes, one path for
+ * each width, because a coarse printer inks every dot that a filled box touches, and bars that
+ * are thickened so stop scanning.
+ */
 export function drawBars(widths: Widths, box: Box, short?: ShortBars): GroupMark {
   const moduleMm = box.width / moduleCount(widths);
-  const rows = Math.ceil(box.height / moduleMm);
+  const rows = Math.max(Math.round(box.height / moduleMm), MIN_ROWS);
   const shortRows = short ? Math.floor((rows * short.height) / box.height) : rows;
   const pens = new Map<number, { d: string; x: number; y: number }>();
   for (let i = 0, x = 0; i < widths.length; i += 2) {

@@ -29,12 +29,13 @@ export function encodeQr({ segment, format }: QrPlan): Grid {
 function placed(codewords: Uint8Array, places: Uint16Array, side: number): Grid {
   const grid = emptyGrid(side);
   const { words } = grid;
+  const { clz32 } = Math;
   for (let i = codewords.length - 1; i >= 0; i--) {
-    for (let bits = codewords[i]!, at = i * 8 + 7; bits; bits >>= 1, at--) {
-      if (bits & 1) {
-        const place = places[at]!;
-        words[place >> 5]! |= 1 << (place & 31);
-      }
+    // A codeword's first bit has 24 leading zeros.
+    const first = i * 8 - 24;
+    for (let bits = codewords[i]!; bits; bits &= bits - 1) {
+      const place = places[first + clz32(bits & -bits)]!;
+      words[place >> 5]! |= 1 << (place & 31);
     }
   }
   return grid;

@@ -1,7 +1,7 @@
 /**
  * The standard's four rules for how hard a masked code is to scan. Each function scores the XOR of
  * two grids, and walks down one strip at a time, judging its 32 columns at once. This is most of
- * the cost of a code, and the phone's engine inlines nothing, so the inner loops make no calls.
+ * the cost of a code, and the phone's engine inlines nothing, so what runs on every row makes no call.
  */
 import type { Grid } from "./grid";
 
@@ -23,6 +23,10 @@ function bitCounts(): Uint8Array {
   return counts;
 }
 
+function bitCount(word: number): number {
+  return BIT_COUNTS[word & 0xffff]! + BIT_COUNTS[word >>> 16]!;
+}
+
 function lowBits(count: number): number {
   return count >= 32 ? -1 : ~(-1 << count);
 }
@@ -38,6 +42,7 @@ export function columnPenalty(
     const columns = lowBits(side - x);
     const bottom = top + side;
     let above = data[top]! ^ overlay[top]!;
+    let lately = 0;
     // Each of these marks the columns that end, at the row above, in what its name says.
     let run2 = 0,
       run3 = 0,
@@ -52,15 +57,12 @@ export function columnPenalty(
       const dark = data[i]! ^ overlay[i]!;
       const same = dark ^ above ^ columns;
 
-      // A run scores 3 on reaching five modules, and 1 for each after that.
+      // A run of five or more scores its length less 2. That is a point at each row from its fifth
+      // on, and at the two rows after its end, where the next run is still too short to score.
       const long = run4 & same;
-      if (long) {
-        const fresh = long & ~run5;
-        points +=
-          counts[long & 0xffff]! +
-          counts[long >>> 16]! +
-          (counts[fresh & 0xffff]! + counts[fresh >>> 16]!) * 2;
-      }
+      const scoring = long | lately;
+      points += counts[scoring & 0xffff]! + counts[scoring >>> 16]!;
+      lately = long | run5;
       run5 = long;
       run4 = run3 & same;
       run3 = run2 & same;
@@ -75,7 +77,7 @@ export function columnPenalty(
         for (let j = i - 7; j > i - 11 && j >= top; j--) before |= data[j]! ^ overlay[j]!;
         for (let j = i + 1; j < i + 5 && j < bottom; j++) after |= data[j]! ^ overlay[j]!;
         const exposed = finder & ~(before & after);
-        points += (counts[exposed & 0xffff]! + counts[exposed >>> 16]!) * FINDER_POINTS;
+        points += bitCount(exposed) * FINDER_POINTS;
       }
       finder6 = finder5 & ~dark;
       finder5 = finder4 & dark;
@@ -84,6 +86,8 @@ export function columnPenalty(
       finder2 = above & ~dark;
       above = dark;
     }
+    // The two rows past the edge.
+    points += bitCount(lately) + bitCount(run5);
   }
   return points;
 }
