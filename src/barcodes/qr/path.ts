@@ -8,7 +8,7 @@ const RUNS = LENGTHS.map((length) => `h${length}`);
 
 /**
  * SVG path data with a line along each run of dark modules, to be stroked one module wide.
- * Strokes make a PDF in half the time that filled boxes take, and less than half the size.
+ * Strokes make a smaller PDF than filled boxes do, and make it sooner.
  */
 export function runsPath({ side, stride, words }: Grid): string {
   const { clz32 } = Math;

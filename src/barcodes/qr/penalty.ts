@@ -42,52 +42,57 @@ export function columnPenalty(
     const columns = lowBits(side - x);
     const bottom = top + side;
     let above = data[top]! ^ overlay[top]!;
-    let lately = 0;
-    // Each of these marks the columns that end, at the row above, in what its name says.
-    let run2 = 0,
-      run3 = 0,
-      run4 = 0,
-      run5 = 0;
-    let finder2 = 0,
-      finder3 = 0,
-      finder4 = 0,
-      finder5 = 0,
-      finder6 = 0;
+    // Each marks the columns where a pattern ends. A number in its name says how many rows up.
+    let same1 = 0,
+      triple1 = 0,
+      triple2 = 0,
+      long1 = 0,
+      lately = 0;
+    let notch1 = 0,
+      notch2 = 0,
+      notch3 = 0,
+      notch4 = 0,
+      falling = 0;
     for (let i = top + 1; i < bottom; i++) {
       const dark = data[i]! ^ overlay[i]!;
-      const same = dark ^ above ^ columns;
+      const changed = dark ^ above;
+
+      // A finder is two notches, each dark, light and dark, whose ends make three dark in a row.
+      const notch = falling & dark;
+      const finder = notch & notch4 & triple2;
+      if (finder) {
+        // It scores with four light modules on either side, and the quiet zone is light.
+        let before = finder;
+        for (let j = i - 7; before && j >= top && j > i - 11; j--)
+          before &= ~(data[j]! ^ overlay[j]!);
+        let after = finder ^ before;
+        for (let j = i + 1; after && j < bottom && j < i + 5; j++)
+          after &= ~(data[j]! ^ overlay[j]!);
+        for (let found = before | after; found; found &= found - 1) points += FINDER_POINTS;
+      }
 
       // A run of five or more scores its length less 2. That is a point at each row from its fifth
       // on, and at the two rows after its end, where the next run is still too short to score.
-      const long = run4 & same;
+      const same = changed ^ columns;
+      const triple = same & same1;
+      const long = triple & triple2;
       const scoring = long | lately;
       points += counts[scoring & 0xffff]! + counts[scoring >>> 16]!;
-      lately = long | run5;
-      run5 = long;
-      run4 = run3 & same;
-      run3 = run2 & same;
-      run2 = same;
 
-      // A finder reads dark, light, dark, dark, dark, light, dark.
-      const finder = finder6 & dark;
-      if (finder) {
-        // It scores with four light modules on either side, and the quiet zone is light.
-        let before = 0;
-        let after = 0;
-        for (let j = i - 7; j > i - 11 && j >= top; j--) before |= data[j]! ^ overlay[j]!;
-        for (let j = i + 1; j < i + 5 && j < bottom; j++) after |= data[j]! ^ overlay[j]!;
-        const exposed = finder & ~(before & after);
-        points += bitCount(exposed) * FINDER_POINTS;
-      }
-      finder6 = finder5 & ~dark;
-      finder5 = finder4 & dark;
-      finder4 = finder3 & dark;
-      finder3 = finder2 & dark;
-      finder2 = above & ~dark;
+      lately = long | long1;
+      long1 = long;
+      triple2 = triple1;
+      triple1 = triple;
+      same1 = same;
+      notch4 = notch3;
+      notch3 = notch2;
+      notch2 = notch1;
+      notch1 = notch;
+      falling = changed & above;
       above = dark;
     }
     // The two rows past the edge.
-    points += bitCount(lately) + bitCount(run5);
+    points += bitCount(lately) + bitCount(long1);
   }
   return points;
 }
