@@ -2,7 +2,7 @@ pre-commit:
   parallel: true
   jobs:
     - name: format
-      run: npm run -s format:check
+      run: npx oxfmt --check --no-error-on-unmatched-pattern {staged_files}
     - name: lint
       run: npm run -s lint
     - name: types
