@@ -20,7 +20,10 @@ export function regionOf({ languageTag, regionCode, decimalSeparator }: Locale):
   return {
     unit: regionCode === "US" || regionCode === "CA" ? "in" : "mm",
     paper: LETTER_REGIONS.has(regionCode ?? "") ? "letter" : "a4",
-    dateFormat: dateFormatOf(languageTag),
+    // On iOS the tag is the preferred language, whose region may not be the phone's.
+    dateFormat: dateFormatOf(
+      regionCode ? `${languageTag.split("-")[0]}-${regionCode}` : languageTag,
+    ),
     decimalSeparator: decimalSeparator === "," ? "," : ".",
   };
 }
