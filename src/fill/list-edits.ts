@@ -1,0 +1,58 @@
+import { columnNames } from "./columns";
+import { keyOf } from "./placeholders";
+import type { List } from "./schema";
+import { joinLines } from "./split-lines";
+import { findLastRow } from "./table-shape";
+
+type Cut = Pick<List, "headers" | "headerRow" | "lastRow" | "above" | "rows">;
+
+/** Divides a file's lines at the header. With `headerRow` 0 every line is data. */
+export function cutAtHeader(lines: string[][], headerRow: number): Cut {
+  const widest = lines.reduce((width, cells) => Math.max(width, cells.length), 0);
+  return {
+    headers: columnNames(lines[headerRow - 1] ?? Array.from({ length: widest }, () => "")),
+    headerRow,
+    lastRow: headerRow > 0 ? findLastRow(lines, headerRow) : null,
+    above: lines.slice(0, headerRow),
+    rows: lines.slice(headerRow),
+  };
+}
+
+/** Every line of the list, so that line `n - 1` is row `n`. */
+export function allLines({ above, headers, headerRow, rows }: List): string[][] {
+  const top = Array.from(
+    { length: headerRow },
+    (_, index) => above[index] ?? (index === headerRow - 1 ? headers : []),
+  );
+  return top.concat(rows);
+}
+
+export function listText(list: List): string {
+  return joinLines(allLines(list), list.delimiter);
+}
+
+export function rowNumber(list: List, index: number): number {
+  return list.headerRow + index + 1;
+}
+
+export function cellsOf(list: List, row: number): string[] | undefined {
+  return list.rows[row - list.headerRow - 1];
+}
+
+export function withHeaderRow(list: List, headerRow: number): List {
+  return { ...list, ...cutAtHeader(allLines(list), headerRow) };
+}
+
+export function withCells(list: List, row: number, cells: string[]): List {
+  const rows = list.rows.slice();
+  rows[row - list.headerRow - 1] = cells.map((cell) => cell.trim());
+  // The file's text no longer matches, and reading it again would undo the correction.
+  return { ...list, rows, source: null };
+}
+
+export function withMapping(list: List, placeholder: string, column: string): List {
+  const others = Object.entries(list.mapping).filter(
+    ([name]) => keyOf(name) !== keyOf(placeholder),
+  );
+  return { ...list, mapping: Object.fromEntries([...others, [placeholder, column]]) };
+}

@@ -1,0 +1,9 @@
+import type { Numbering } from "./schema";
+
+/** The text of label `index`, counted from 0. A minus sign goes before the zeros. */
+export function numberAt({ start, step, pad, prefix, suffix }: Numbering, index: number): string {
+  // Serial numbers can pass the last integer that a float holds exactly.
+  const value = BigInt(start) + BigInt(index) * BigInt(step);
+  const digits = String(value < 0 ? -value : value).padStart(pad, "0");
+  return `${prefix}${value < 0 ? "-" : ""}${digits}${suffix}`;
+}
