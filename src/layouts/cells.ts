@@ -22,15 +22,35 @@ export function labelOutline(layout: Pick<Layout, "shape" | "radiusMm">, box: Bo
 }
 
 export interface SheetUse {
-  usedCells: readonly number[];
+  usedCells: number[];
   skipFirst: number;
 }
 
-/** The cells of a partly used sheet that can still take a label, in print order. */
+export const NEW_SHEET: SheetUse = { usedCells: [], skipFirst: 0 };
+
+/**
+ * The cells of the first sheet that can take a label, in print order. A sheet with none left is
+ * never fed, so that gives the cells of a new one.
+ */
 export function freeCells(layout: Layout, { usedCells, skipFirst }: SheetUse): number[] {
   const used = new Set(usedCells);
   const cells = Array.from({ length: cellCount(layout) }, (_, cell) => cell);
-  return cells.filter((cell) => cell >= skipFirst && !used.has(cell));
+  const free = cells.filter((cell) => cell >= skipFirst && !used.has(cell));
+  return free.length > 0 ? free : cells;
+}
+
+/** Marks a free cell as used, or frees a used or skipped one. The last free cell stays free. */
+export function toggleCell(layout: Layout, use: SheetUse, cell: number): SheetUse {
+  const free = freeCells(layout, use);
+  const { usedCells, skipFirst } = free.length === cellCount(layout) ? NEW_SHEET : use;
+  if (free.includes(cell)) {
+    return { usedCells: free.length > 1 ? [...usedCells, cell] : usedCells, skipFirst };
+  }
+  const stillSkipped = Array.from({ length: skipFirst - cell - 1 }, (_, index) => cell + 1 + index);
+  return {
+    usedCells: [...new Set([...usedCells, ...stillSkipped])].filter((used) => used !== cell),
+    skipFirst: Math.min(skipFirst, cell),
+  };
 }
 
 /** The same stock fed with its other edge first: the page, turned a quarter clockwise. */

@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { idSchema, nameSchema, updatedAtSchema } from "@/base/record-fields";
 
-const MAX_PAGE_MM = 2000;
-const MAX_ACROSS = 100;
+export const MAX_PAGE_MM = 2000;
+export const MAX_ACROSS = 100;
 
 const size = z.number().positive().max(MAX_PAGE_MM);
 const space = z.number().nonnegative().max(MAX_PAGE_MM);
@@ -31,3 +31,4 @@ export const layoutSchema = z.object({
 });
 
 export type Layout = z.infer<typeof layoutSchema>;
+export type Unit = Layout["unit"];
