@@ -1,3 +1,10 @@
+import type { Pace } from "@/base/pace";
+import { type Correction, correctionMatrix } from "@/calibration/correction";
+import type { Size } from "@/drawing/geometry";
+import type { Mark } from "@/drawing/marks";
+import { createSvgPainter, escapeText } from "@/drawing/svg-painter";
+import { MM_PER_POINT, round3 } from "@/drawing/units";
+
 /** Which WebView makes the PDF. They lay out pages differently. */
 export type PrintPlatform = "ios" | "android";
 
@@ -8,4 +15,76 @@ export interface PrintDocument {
   widthPt: number;
   heightPt: number;
   pages: number;
+}
+
+export interface Pages {
+  title: string;
+  size: Size;
+  count: number;
+  marksOf(page: number): Mark[];
+  correction: Correction | undefined;
+}
+
+interface DocumentContext {
+  platform: PrintPlatform;
+  /** A data URI, since the WebView on iOS cannot open the app's files. */
+  photoUri(photoId: string): Promise<string>;
+  pace: Pace;
+}
+
+const SYSTEM_TYPEFACE = { ios: "-apple-system,sans-serif", android: "sans-serif" };
+
+export async function buildDocument(
+  pages: Pages,
+  { platform, photoUri, pace }: DocumentContext,
+): Promise<PrintDocument> {
+  const widthPt = Math.round(pages.size.width / MM_PER_POINT);
+  const heightPt = Math.round(pages.size.height / MM_PER_POINT);
+  const block = pageBlock(widthPt, heightPt, platform);
+  const transform = pages.correction && correctionMatrix(pages.correction);
+  const painter = createSvgPainter();
+
+  const drawn: string[] = [];
+  for (let page = 0; page < pages.count; page++) {
+    drawn.push(painter.paint([{ kind: "group", transform, marks: pages.marksOf(page) }]));
+    if (pace.due()) await pace.rest(page / pages.count);
+  }
+  const photoUris = new Map<string, string>();
+  for (const id of painter.photoIds()) photoUris.set(id, await photoUri(id));
+
+  const style =
+    `@page{margin:0}html,body{margin:0;width:${block.width}px}` +
+    `div,svg{display:block;overflow:hidden;width:${block.width}px;height:${block.height}px}` +
+    `div+div{break-before:page}` +
+    `svg{font-family:${SYSTEM_TYPEFACE[platform]};text-rendering:geometricPrecision}text{white-space:pre}`;
+  const open = `<div><svg viewBox="0 0 ${round3(block.width * block.mmPerPx)} ${round3(block.height * block.mmPerPx)}">`;
+  const close = "</svg></div>";
+  const html =
+    `<!DOCTYPE html><html><head><meta charset="utf-8"><title>${escapeText(pages.title)}</title>` +
+    `<style>${style}</style></head><body>${open}<defs>${painter.definitions(photoUris)}</defs>` +
+    `${drawn.join(close + open)}${close}</body></html>`;
+  return { html, widthPt, heightPt, pages: pages.count };
+}
+
+/**
+ * The block of CSS pixels that fills one page without spilling onto the next. Android's page can
+ * be a point smaller than asked, from a trip through thousandths of an inch. WebKit shrinks the
+ * document's width to the page's, so there the size of a pixel follows from the block's width.
+ */
+function pageBlock(
+  widthPt: number,
+  heightPt: number,
+  platform: PrintPlatform,
+): Size & { mmPerPx: number } {
+  const isAndroid = platform === "android";
+  const [across, down] = isAndroid
+    ? [androidPoints(widthPt), androidPoints(heightPt)]
+    : [widthPt, heightPt];
+  const width = Math.floor((across * 4) / 3);
+  const height = Math.floor((width * down) / across) - 1;
+  return { width, height, mmPerPx: (isAndroid ? 0.75 : across / width) * MM_PER_POINT };
+}
+
+function androidPoints(points: number): number {
+  return Math.floor((Math.round(points / 0.072) * 72) / 1000);
 }

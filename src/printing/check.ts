@@ -1,0 +1,113 @@
+import { type Pace, stageOf } from "@/base/pace";
+import type { Label } from "@/design/compose";
+import type { Flaw } from "@/design/compose-element";
+import { countLabels, type FillFinding } from "@/fill/entries";
+import { MAX_LABELS } from "@/fill/schema";
+import type { Content } from "./job";
+
+/** How far the first page looks for printable rows before it waits for the whole check. */
+const PREVIEW_ROWS = 500;
+
+export type Finding = Flaw | FillFinding;
+
+export interface Problem {
+  /** Null when it concerns every label. */
+  row: number | null;
+  finding: Finding;
+}
+
+/** An error's label is left out, a warning's is printed, and a note's line never was a label. */
+export type Severity = "error" | "warning" | "note";
+
+const SEVERITY: Record<Finding["kind"], Severity> = {
+  "invalid-barcode": "error",
+  "unfilled-barcode": "error",
+  "bad-quantity": "error",
+  "extra-cells": "error",
+  unreadable: "error",
+  overflow: "warning",
+  "thin-bars": "warning",
+  "unknown-ink": "warning",
+  "covered-barcode": "warning",
+  "off-label": "warning",
+  "missing-picture": "warning",
+  "unmapped-placeholder": "warning",
+  "missing-column": "warning",
+  "set-aside": "note",
+  "empty-row": "note",
+};
+
+export function severityOf({ kind }: Finding): Severity {
+  return SEVERITY[kind];
+}
+
+export type Blocker =
+  | { kind: "too-many"; total: number }
+  | { kind: "no-list" }
+  | { kind: "no-labels"; cause: Problem | undefined };
+
+export interface Checked {
+  /** In print order. The copies of a row are the same object. */
+  labels: Label[];
+  problems: Problem[];
+  /** Why nothing can be printed. */
+  blocker: Blocker | null;
+}
+
+export function limitBlocker({ fill }: Pick<Content, "fill">, total: number): Blocker | null {
+  if (fill.mode === "list" && !fill.list) return { kind: "no-list" };
+  if (total > MAX_LABELS) return { kind: "too-many", total };
+  return total === 0 && fill.mode !== "list" ? { kind: "no-labels", cause: undefined } : null;
+}
+
+/** Composes every label far enough to know what is wrong with it. */
+export async function checkLabels(content: Content, pace: Pace): Promise<Checked> {
+  const { fill, entries, composer } = content;
+  const blocker = limitBlocker(content, await countLabels(fill, entries, stageOf(pace, 0, 0.1)));
+  if (blocker) return { labels: [], problems: [], blocker };
+
+  const shared = composer.sharedFlaws.map((finding) => ({ row: null, finding }));
+  const checked: Checked = { labels: [], problems: [...shared, ...entries.general], blocker: null };
+  const rows = composer.sharedFlaws.some(isError) ? 0 : entries.length;
+  for (let index = 0; index < rows; index++) {
+    checkEntry(content, index, checked);
+    if (pace.due()) await pace.rest(0.1 + (0.9 * index) / rows);
+  }
+  if (checked.labels.length > 0) return checked;
+  return {
+    ...checked,
+    blocker: { kind: "no-labels", cause: checked.problems.find(({ finding }) => isError(finding)) },
+  };
+}
+
+/** The first labels that `checkLabels` will give, to show while it runs. */
+export function firstLabels(content: Content, count: number): Label[] {
+  const checked: Checked = { labels: [], problems: [], blocker: null };
+  const rows = Math.min(content.entries.length, PREVIEW_ROWS);
+  for (let index = 0; index < rows && checked.labels.length < count; index++) {
+    checkEntry(content, index, checked, count);
+  }
+  return checked.labels;
+}
+
+function isError(finding: Finding): boolean {
+  return severityOf(finding) === "error";
+}
+
+function checkEntry(
+  { entries, composer }: Content,
+  index: number,
+  into: Checked,
+  limit = MAX_LABELS,
+): void {
+  const entry = entries.at(index);
+  if (!entry) return;
+  const { row, copies, findings } = entry;
+  for (const finding of findings) into.problems.push({ row, finding });
+  // A row with a bad quantity is still composed, so that one visit can mend all of it.
+  if (copies === 0 && findings[0]?.kind !== "bad-quantity") return;
+  const label = composer.label(entry.values);
+  for (const finding of label.flaws) into.problems.push({ row, finding });
+  if (label.flaws.some(isError)) return;
+  for (let copy = 0; copy < copies && into.labels.length < limit; copy++) into.labels.push(label);
+}
