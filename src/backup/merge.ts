@@ -1,0 +1,38 @@
+import type { Records } from "@/storage/records";
+import type { Backup, BackupKind } from "./format";
+
+export const CHANGES = ["added", "updated", "unchanged"] as const;
+
+type Change = (typeof CHANGES)[number];
+
+interface Mergeable {
+  id: string;
+  /** A photo never changes, and has none. */
+  updatedAt?: string;
+}
+
+function changeOf(incoming: Mergeable, present: ReadonlyMap<string, Mergeable>): Change {
+  const own = present.get(incoming.id);
+  if (!own) return "added";
+  return Date.parse(incoming.updatedAt ?? "") > Date.parse(own.updatedAt ?? "")
+    ? "updated"
+    : "unchanged";
+}
+
+/** The items that a restore writes: those that are new here, or newer than ours. */
+export function arrivals<Item extends Mergeable>(
+  incoming: Item[],
+  present: ReadonlyMap<string, Mergeable>,
+): Item[] {
+  return incoming.filter((item) => changeOf(item, present) !== "unchanged");
+}
+
+export function countChanges(
+  backup: Backup,
+  records: Records,
+  kind: BackupKind,
+): Record<Change, number> {
+  const counts = { added: 0, updated: 0, unchanged: 0 };
+  for (const item of backup[kind]) counts[changeOf(item, records[kind])]++;
+  return counts;
+}

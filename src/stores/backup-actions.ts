@@ -1,0 +1,79 @@
+import { type Backup, pictureType } from "@/backup/format";
+import { arrivals } from "@/backup/merge";
+import { readBackup } from "@/backup/read-backup";
+import { writeBackup } from "@/backup/write-backup";
+import type { Pace } from "@/base/pace";
+import type { Photo } from "@/design/schema";
+import { outboxPath } from "@/storage/outbox";
+import { writePhoto } from "@/storage/photo-files";
+import { PHOTOS_FOLDER } from "@/storage/records";
+import type { Workbench } from "./workbench";
+
+/** Returns the names of any projects that could not be read whole and are not in the file. */
+export async function shareBackup(
+  { library, services, ads }: Workbench,
+  name: string,
+  pace: Pace,
+): Promise<string[]> {
+  const { files } = services;
+  const path = outboxPath(services, name, "json");
+  const leftOut = await library
+    .exclusively(() =>
+      writeBackup(
+        { records: library.store.getState(), unpack: library.unpack, files, now: services.now() },
+        path,
+        pace,
+      ),
+    )
+    .catch(async (error: unknown) => {
+      await files.remove(path);
+      throw error;
+    });
+  await pace.rest(1);
+  ads.steppingOut();
+  await services.share.open(path, "json");
+  return leftOut;
+}
+
+/** Null if the user picks nothing. */
+export async function pickBackup({ services, ads }: Workbench, pace: Pace): Promise<Backup | null> {
+  ads.steppingOut();
+  const file = await services.pickers.file();
+  return file && readBackup(file, pace);
+}
+
+/** Resolves to whether it is all saved. A failure or a cancel among the photos changes nothing. */
+export async function restoreBackup(
+  { library, services }: Workbench,
+  backup: Backup,
+  pace: Pace,
+): Promise<boolean> {
+  await library.exclusively(async () => {
+    const onDevice = new Set(await services.files.list(PHOTOS_FOLDER));
+    // A photo whose file is gone counts as absent, so that a backup can mend it.
+    const intact = [...library.store.getState().photos].filter(([, { filePath }]) =>
+      onDevice.has(filePath),
+    );
+    const incoming = arrivals(backup.photos, new Map(intact));
+    const photos: Photo[] = [];
+    for (const photo of incoming) {
+      await pace.rest(photos.length / incoming.length);
+      photos.push(
+        await writePhoto(services, photo.id, {
+          ...photo,
+          type: pictureType(photo.base64) ?? "jpg",
+        }),
+      );
+    }
+    const present = library.store.getState();
+    library.put("photos", photos);
+    library.put("layouts", arrivals(backup.layouts, present.layouts));
+    library.put("printers", arrivals(backup.printers, present.printers));
+    library.put("calibrations", arrivals(backup.calibrations, present.calibrations));
+    library.put(
+      "projects",
+      arrivals(backup.projects, present.projects).map((project) => library.pack(project)),
+    );
+  });
+  return library.save();
+}

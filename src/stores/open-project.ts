@@ -1,0 +1,123 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { findLayout } from "@/layouts/stock";
+import { fitToLayout } from "@/projects/project-layout";
+import type { Project } from "@/projects/schema";
+import { touched, type Workbench } from "./workbench";
+
+const AUTOSAVE_MS = 500;
+const MAX_UNDO_STEPS = 200;
+
+type Step = Pick<Project, "design" | "layoutId" | "pageTurned" | "usedCells" | "skipFirst">;
+
+export interface ProjectState {
+  project: Project;
+  past: Step[];
+  future: Step[];
+}
+
+/** A project while its screens are up. */
+export interface OpenProject {
+  store: StoreApi<ProjectState>;
+  /**
+   * A change of design or layout is an undo step. Edits in a row with the same `run`, such as the
+   * keystrokes in one field, are a single step.
+   */
+  edit(change: (project: Project) => Project, run?: string): void;
+  undo(): void;
+  redo(): void;
+  /** Saves now what autosave is waiting to. */
+  flush(): void;
+  close(): void;
+}
+
+/** Rejects if the project is gone or its list cannot be read. */
+export async function openProject(bench: Workbench, id: string): Promise<OpenProject> {
+  const { library, ads } = bench;
+  const countOpen = (by: number) =>
+    library.store.setState(({ openProjects }) => ({ openProjects: openProjects + by }));
+  const { projects, layouts } = library.store.getState();
+  const stored = projects.get(id);
+  if (!stored) throw new Error(`No project has the id ${id}`);
+
+  countOpen(1);
+  const whole = await library.unpack(stored).catch((error: unknown) => {
+    countOpen(-1);
+    throw error;
+  });
+  const layout = findLayout(layouts, whole.layoutId);
+  let saved = layout ? { ...whole, design: fitToLayout(whole.design, layout) } : whole;
+  let record = stored;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let lastRun: string | undefined;
+  const store = createStore<ProjectState>(() => ({ project: saved, past: [], future: [] }));
+
+  function flush(): void {
+    clearTimeout(timer);
+    const { project } = store.getState();
+    if (project === saved) return;
+    const hasSameRows = project.fill.list?.rows === saved.fill.list?.rows;
+    const changed = touched(bench, { ...project, updatedAt: record.updatedAt });
+    record = library.pack(changed, hasSameRows ? record.fill.list?.tableFile : undefined);
+    saved = project;
+    library.put("projects", [record]);
+  }
+
+  const stopSaving = store.subscribe(() => {
+    clearTimeout(timer);
+    timer = setTimeout(flush, AUTOSAVE_MS);
+  });
+
+  function edit(change: (project: Project) => Project, run?: string): void {
+    const { project: before, past } = store.getState();
+    const project = change(before);
+    if (project === before) return;
+    if (project.design === before.design && project.layoutId === before.layoutId) {
+      store.setState({ project });
+      return;
+    }
+    const continuesRun = run !== undefined && run === lastRun;
+    lastRun = run;
+    store.setState({
+      project,
+      future: [],
+      past: continuesRun ? past : [...past, stepOf(before)].slice(-MAX_UNDO_STEPS),
+    });
+  }
+
+  function travel(from: "past" | "future", to: "past" | "future"): void {
+    const { project, ...steps } = store.getState();
+    const step = steps[from].at(-1);
+    if (!step) return;
+    lastRun = undefined;
+    store.setState({
+      // The marks on a sheet belong to its layout, so they only come back with that.
+      project: {
+        ...project,
+        ...(step.layoutId === project.layoutId ? { design: step.design } : step),
+      },
+      [from]: steps[from].slice(0, -1),
+      [to]: [...steps[to], stepOf(project)],
+    });
+  }
+
+  function close(): void {
+    flush();
+    stopSaving();
+    countOpen(-1);
+    ads.projectClosed();
+    void library.tidy();
+  }
+
+  return {
+    store,
+    edit,
+    flush,
+    close,
+    undo: () => travel("past", "future"),
+    redo: () => travel("future", "past"),
+  };
+}
+
+function stepOf({ design, layoutId, pageTurned, usedCells, skipFirst }: Project): Step {
+  return { design, layoutId, pageTurned, usedCells, skipFirst };
+}

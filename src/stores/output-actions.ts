@@ -1,0 +1,107 @@
+import { type Pace, stageOf } from "@/base/pace";
+import { findCalibration } from "@/calibration/correction";
+import type { Label } from "@/design/compose";
+import { photoIdsOf } from "@/design/needs";
+import { renderPng } from "@/drawing/skia-painter";
+import { pageSize } from "@/layouts/paper";
+import { buildDocument, type Pages, type PrintDocument } from "@/printing/document";
+import { createImposer, pageCount, type Run } from "@/printing/impose";
+import { imagePixels, labelDrawing, withResolution } from "@/printing/label-image";
+import type { Project } from "@/projects/schema";
+import { outboxPath } from "@/storage/outbox";
+import { photoDataUri } from "@/storage/photo-files";
+import type { Workbench } from "./workbench";
+
+/** A renderer that has died never answers. This allows for a slow phone, and more for each page. */
+const RENDER_TIMEOUT_MS = 180_000;
+const RENDER_TIMEOUT_PER_PAGE_MS = 100;
+
+export class OutputFailed extends Error {
+  constructor(readonly reason: "timed-out" | "photo") {
+    super(reason);
+  }
+}
+
+export function labelPages({ library }: Workbench, project: Project, run: Run): Pages {
+  const size = pageSize(run.sheets.layout);
+  return {
+    title: project.name,
+    size,
+    count: pageCount(run),
+    marksOf: createImposer(run),
+    correction: findCalibration(
+      library.store.getState().calibrations.values(),
+      project.printerId,
+      size,
+    ),
+  };
+}
+
+export function documentOf(
+  { library, services }: Workbench,
+  pages: Pages,
+  pace: Pace,
+): Promise<PrintDocument> {
+  async function photoUri(id: string): Promise<string> {
+    const photo = library.store.getState().photos.get(id);
+    const uri = photo && (await photoDataUri(services.files, photo).catch(() => null));
+    if (!uri) throw new OutputFailed("photo");
+    return uri;
+  }
+  return buildDocument(pages, { platform: services.print.platform, photoUri, pace });
+}
+
+async function makePdf(bench: Workbench, pages: Pages, pace: Pace): Promise<string> {
+  const { services } = bench;
+  const built = await documentOf(bench, pages, stageOf(pace, 0, 0.5));
+  const path = outboxPath(services, pages.title, "pdf");
+  await bench.renderQueue(async () => {
+    await pace.rest(0.5);
+    await within(
+      RENDER_TIMEOUT_MS + pages.count * RENDER_TIMEOUT_PER_PAGE_MS,
+      services.print.renderPdf(built, path),
+    );
+  });
+  await pace.rest(1);
+  bench.ads.steppingOut();
+  return path;
+}
+
+function within(ms: number, work: Promise<void>): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new OutputFailed("timed-out")), ms);
+    work.finally(() => clearTimeout(timer)).then(resolve, reject);
+  });
+}
+
+/** Prints a PDF and not the HTML, which Android would lay out again for the printer's paper. */
+export async function printPages(
+  bench: Workbench,
+  pages: Pages,
+  pace: Pace,
+): Promise<"sent" | "cancelled"> {
+  const path = await makePdf(bench, pages, pace);
+  return bench.services.print.openDialog(path, { landscape: pages.size.width > pages.size.height });
+}
+
+export async function sharePages(bench: Workbench, pages: Pages, pace: Pace): Promise<void> {
+  await bench.services.share.open(await makePdf(bench, pages, pace), "pdf");
+}
+
+export async function shareLabelImage(
+  { services, loadImages }: Workbench,
+  { design, name }: Pick<Project, "design" | "name">,
+  label: Label,
+): Promise<void> {
+  const photoIds = photoIdsOf(design);
+  const images = await loadImages(photoIds);
+  if (images.size < photoIds.length) throw new OutputFailed("photo");
+  const drawing = labelDrawing(design, label.marks());
+  const path = outboxPath(services, name, "png");
+  await services.files.write(
+    path,
+    withResolution(renderPng(drawing, imagePixels(drawing), services.graphics, images)),
+    "base64",
+  );
+  await services.share.open(path, "png");
+}
