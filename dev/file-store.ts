@@ -1,0 +1,50 @@
+import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
+import type { FileStore } from "@/platform/services";
+
+/** Where a stand-in keeps its files: a Map in Node, IndexedDB in a browser. */
+interface Blobs {
+  keys(): Iterable<string> | Promise<Iterable<string>>;
+  get(path: string): Blob | undefined | Promise<Blob | undefined>;
+  set(path: string, blob: Blob): unknown;
+  delete(path: string): unknown;
+}
+
+export interface BlobFileStore extends FileStore {
+  readBlob(path: string): Promise<Blob>;
+  writeBlob(path: string, blob: Blob): Promise<void>;
+}
+
+export function createBlobFileStore(blobs: Blobs): BlobFileStore {
+  async function readBlob(path: string): Promise<Blob> {
+    const blob = await blobs.get(path);
+    if (!blob) throw new Error(`There is no file ${path}`);
+    return blob;
+  }
+
+  async function writeBlob(path: string, blob: Blob): Promise<void> {
+    await blobs.set(path, blob);
+  }
+
+  async function inside(folder: string): Promise<string[]> {
+    return [...(await blobs.keys())].filter((path) => path.startsWith(`${folder}/`));
+  }
+
+  return {
+    readBlob,
+    writeBlob,
+    async list(folder) {
+      const depth = folder.split("/").length + 1;
+      return [...new Set((await inside(folder)).map((path) => path.split("/", depth).join("/")))];
+    },
+    async read(path, encoding) {
+      const blob = await readBlob(path);
+      return encoding === "utf8" ? blob.text() : toBase64(new Uint8Array(await blob.arrayBuffer()));
+    },
+    write: (path, content, encoding) =>
+      writeBlob(path, new Blob([encoding === "utf8" ? content : fromBase64(content)])),
+    append: async (path, text) => writeBlob(path, new Blob([await readBlob(path), text])),
+    async remove(path) {
+      for (const each of [path, ...(await inside(path))]) await blobs.delete(each);
+    },
+  };
+}

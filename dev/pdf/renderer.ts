@@ -1,0 +1,55 @@
+import type { PrintDocument } from "@/printing/document";
+import { chromium } from "playwright-core";
+import { FONTS } from "../fonts";
+import { fontPath } from "../node/font-files";
+import { chromiumPath } from "./chromium";
+
+/** Never looked up: requests to it are answered from memory, and all others are refused. */
+const ORIGIN = "http://print.invalid/";
+const BEYOND_ROBOTO = /[\u0250-\uffff]/;
+
+const FONT_FACES = FONTS.map(
+  ({ family, file }) =>
+    `@font-face{font-family:${family};font-weight:${file.endsWith("Bold") ? 700 : 400};src:url(${file})}`,
+);
+const FAMILIES = [...new Set(FONTS.map(({ family }) => family))];
+
+/** Swaps in the stand-in fonts. Nobody sees this page on a screen, so it is only laid out for print. */
+const STAND_IN_STYLE = `<style>${FONT_FACES.join("")}svg{font-family:${FAMILIES.join()}}@media screen{body{display:none}}</style>`;
+
+export interface PdfRenderer {
+  /** Call it for one document at a time. */
+  render(page: Omit<PrintDocument, "pages">): Promise<Buffer>;
+  close(): Promise<void>;
+}
+
+/** Stands in for Android's WebView with the same engine: no scripts, no network, no files. */
+export async function startPdfRenderer(): Promise<PdfRenderer> {
+  const browser = await chromium.launch({ executablePath: chromiumPath() });
+  const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+  let body = "";
+  await page.route("**/*", (route) => {
+    const url = route.request().url();
+    const font = FONTS.find(({ file }) => url === ORIGIN + file);
+    if (font) return route.fulfill({ path: fontPath(font) });
+    return url === ORIGIN ? route.fulfill({ contentType: "text/html", body }) : route.abort();
+  });
+
+  return {
+    async render({ html, widthPt, heightPt }) {
+      body = html.replace("</head>", `${STAND_IN_STYLE}</head>`);
+      await page.goto(ORIGIN);
+      await page.evaluate(
+        (families) =>
+          Promise.all(
+            families.flatMap((family) =>
+              [400, 700].map((weight) => document.fonts.load(`${weight} 1em ${family}`)),
+            ),
+          ),
+        BEYOND_ROBOTO.test(html) ? FAMILIES : FAMILIES.slice(0, 1),
+      );
+      return page.pdf({ width: `${widthPt / 72}in`, height: `${heightPt / 72}in` });
+    },
+    close: () => browser.close(),
+  };
+}
