@@ -1,0 +1,10 @@
+import { StyleSheet } from "react-native-unistyles";
+import { themes } from "./theme";
+
+type Themes = typeof themes;
+
+declare module "react-native-unistyles" {
+  export interface UnistylesThemes extends Themes {}
+}
+
+StyleSheet.configure({ themes, settings: { adaptiveThemes: true } });
