@@ -17,12 +17,15 @@ export interface AdRules {
   projectClosed(): void;
   /** The app is opening a picker or a dialog, so the next return is not the user coming back. */
   steppingOut(): void;
+  /** The app went to the background. */
+  left(): void;
   returned(): void;
 }
 
 /** Nothing waits for the slot, and nothing hears of its failures. */
 export function createAdRules({ slot, isProjectOpen, marksSinceAd }: AdContext): AdRules {
   let hasSteppedOut = false;
+  let isAway = false;
 
   async function ask<Result>(call: (from: AdSlot) => Promise<Result>): Promise<Result | null> {
     try {
@@ -46,9 +49,13 @@ export function createAdRules({ slot, isProjectOpen, marksSinceAd }: AdContext):
     steppingOut() {
       hasSteppedOut = true;
     },
-    returned() {
-      if (!hasSteppedOut) showInterstitial();
+    left() {
+      isAway = !hasSteppedOut;
       hasSteppedOut = false;
+    },
+    returned() {
+      if (isAway) showInterstitial();
+      isAway = false;
     },
   };
 }

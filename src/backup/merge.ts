@@ -1,5 +1,5 @@
 import type { Records } from "@/storage/records";
-import type { Backup, BackupKind } from "./format";
+import { type Backup, BACKUP_KINDS, type BackupKind } from "./format";
 
 export const CHANGES = ["added", "updated", "unchanged"] as const;
 
@@ -27,12 +27,12 @@ export function arrivals<Item extends Mergeable>(
   return incoming.filter((item) => changeOf(item, present) !== "unchanged");
 }
 
-export function countChanges(
-  backup: Backup,
-  records: Records,
-  kind: BackupKind,
-): Record<Change, number> {
-  const counts = { added: 0, updated: 0, unchanged: 0 };
-  for (const item of backup[kind]) counts[changeOf(item, records[kind])]++;
-  return counts;
+export type ChangeCounts = ({ kind: BackupKind } & Record<Change, number>)[];
+
+export function countChanges(backup: Backup, records: Records): ChangeCounts {
+  return BACKUP_KINDS.map((kind) => {
+    const counts = { kind, added: 0, updated: 0, unchanged: 0 };
+    for (const item of backup[kind]) counts[changeOf(item, records[kind])]++;
+    return counts;
+  });
 }

@@ -1,7 +1,7 @@
 import type { Size } from "@/drawing/geometry";
 import type { Mark, MeasureText } from "@/drawing/marks";
-import { encodeCode128 } from "./code128";
 import { encodeCode39 } from "./code39";
+import { encodeCode128 } from "./code128";
 import type { Figure } from "./figure";
 import { plainFigure } from "./plain-figure";
 import { qrFigure } from "./qr-figure";

@@ -12,7 +12,9 @@ const MAX_FINE_MM = 20;
 /** Printers are rarely this far out by themselves. Fit-to-page is. */
 const SUSPECT_SCALE = 0.02;
 
-export type Measurements = typeof NOMINAL;
+export const MEASUREMENTS = ["rulerX", "rulerY", "crossX", "crossY"] as const;
+
+export type TypedMeasurements = Record<(typeof MEASUREMENTS)[number], string>;
 export type Correction = Pick<
   Calibration,
   "scaleX" | "scaleY" | "offsetXmm" | "offsetYmm" | "fineXmm" | "fineYmm"
@@ -28,12 +30,17 @@ export const NO_CORRECTION: Correction = {
 };
 
 /** Null unless the text is a length between half and one and a half times the nominal one. */
-export function readMeasurement(name: keyof Measurements, text: string): number | null {
+export function readMeasurement(name: keyof TypedMeasurements, text: string): number | null {
   const mm = parseLength(text, "mm");
   return mm !== null && mm >= NOMINAL[name] * 0.5 && mm <= NOMINAL[name] * 1.5 ? mm : null;
 }
 
-export function correctionFrom({ rulerX, rulerY, crossX, crossY }: Measurements): Correction {
+/** Null until all four measurements can be read. */
+export function readCorrection(typed: TypedMeasurements): Correction | null {
+  const [rulerX, rulerY, crossX, crossY] = MEASUREMENTS.map((name) =>
+    readMeasurement(name, typed[name]),
+  );
+  if (!rulerX || !rulerY || !crossX || !crossY) return null;
   return {
     ...NO_CORRECTION,
     scaleX: NOMINAL.rulerX / rulerX,
@@ -79,6 +86,11 @@ export function calibratedPage({ pageKey, pageWmm, pageHmm }: Calibration): Size
   return pageWmm === null || pageHmm === null ? null : { width: pageWmm, height: pageHmm };
 }
 
+export function serves(calibration: Calibration, page: Size): boolean {
+  const own = calibratedPage(calibration);
+  return own ? isSamePage(own, page) : pageKeyOf(page) === "custom";
+}
+
 /** The newest one wins, since a restore can bring a second correction for the same page. */
 export function findCalibration(
   calibrations: Iterable<Calibration>,
@@ -86,12 +98,6 @@ export function findCalibration(
   page: Size,
 ): Calibration | undefined {
   return [...calibrations]
-    .filter((calibration) => {
-      const own = calibratedPage(calibration);
-      return (
-        calibration.printerId === printerId &&
-        (own ? isSamePage(own, page) : pageKeyOf(page) === "custom")
-      );
-    })
+    .filter((calibration) => calibration.printerId === printerId && serves(calibration, page))
     .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))[0];
 }

@@ -4,13 +4,11 @@ import { INKS } from "@/drawing/inks";
 import type { Mark, MeasureText } from "@/drawing/marks";
 import { ellipsePath, linePath } from "@/drawing/paths";
 import { ruler } from "@/drawing/ruler";
-import { cellBox, cellCount, labelOutline } from "@/layouts/cells";
+import { cellBox, labelOutline } from "@/layouts/cells";
+import { isRoll } from "@/layouts/paper";
 import type { Layout } from "@/layouts/schema";
 import { cellOutlines } from "@/layouts/sheet-marks";
 import { NOMINAL } from "./correction";
-
-/** The edge of a single label is the edge of the page, where no printer prints. */
-export const SINGLE_LABEL_INSET_MM = 3;
 
 const ACROSS_START = { x: 40, y: 36 };
 const DOWN_START = { x: 20, y: 50 };
@@ -60,11 +58,13 @@ export function calibrationPage({ title, lines }: PageWords, measure: MeasureTex
   ];
 }
 
+/** A roll label's edge is the page's, where no printer prints, so its outline is drawn this far in. */
+export function frameInset({ labelWmm, labelHmm }: Layout): number {
+  return Math.min(3, labelWmm / 4, labelHmm / 4);
+}
+
 export function outlinesPage(layout: Layout): Mark[] {
-  if (cellCount(layout) > 1) return [{ ...cellOutlines(layout), stroke: HAIRLINE }];
-  const frame = inset(
-    cellBox(layout, 0),
-    Math.min(SINGLE_LABEL_INSET_MM, layout.labelWmm / 4, layout.labelHmm / 4),
-  );
+  if (!isRoll(layout)) return [{ ...cellOutlines(layout), stroke: HAIRLINE }];
+  const frame = inset(cellBox(layout, 0), frameInset(layout));
   return [{ kind: "path", d: labelOutline(layout, frame), stroke: HAIRLINE }];
 }

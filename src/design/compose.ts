@@ -90,7 +90,7 @@ function placeAll(design: Design, scene: Scene): Placed[] {
   return ordered.map((element, index) => {
     const transform: Matrix = turnInto(footprint(element), element.rotation);
     const flaws: Flaw[] = [];
-    const backing: Mark[] = [];
+    let backing: Mark | undefined;
     if (isOffLabel(element, design) && (element.kind === "barcode" || "sizePt" in element)) {
       flaws.push({ kind: "off-label" });
     }
@@ -100,14 +100,21 @@ function placeAll(design: Design, scene: Scene): Placed[] {
       // Whatever lies under a code is knocked out, quiet zone included.
       if (ordered.slice(0, index).some(inks)) {
         const box = { x: 0, y: 0, width: element.wMm, height: element.hMm };
-        backing.push({ kind: "path", d: rectPath(box), fill: PAPER });
+        backing = { kind: "path", d: rectPath(box), fill: PAPER };
       }
     }
     return {
       element,
       flaws,
       makePart: partMaker(element, scene),
-      draw: (part) => ({ kind: "group", transform, marks: backing.concat(part.marks()) }),
+      draw(part) {
+        const marks = part.marks();
+        return {
+          kind: "group",
+          transform,
+          marks: backing && marks.length > 0 ? [backing, ...marks] : marks,
+        };
+      },
     };
   });
 }

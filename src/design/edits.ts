@@ -1,6 +1,6 @@
 import { type Box, clamp, type Turn } from "@/drawing/geometry";
 import { backToFront, footprint, withFootprint } from "./footprint";
-import { type Design, type Element, MAX_ELEMENTS } from "./schema";
+import { type Design, type Element, type ElementOf, MAX_ELEMENTS } from "./schema";
 
 export const MIN_SIDE_MM = 1;
 
@@ -34,6 +34,20 @@ export function placed<Placed extends Element>(design: Design, element: Placed, 
   const x = clamp(box.x, 0, design.widthMm - width);
   const y = clamp(box.y, 0, design.heightMm - height);
   return withFootprint(element, { x, y, width, height });
+}
+
+export function moveElement(design: Design, id: string, box: Box): Design {
+  const element = design.elements.find((each) => each.id === id);
+  return element ? replaceElement(design, placed(design, element, box)) : design;
+}
+
+/** A line's box grows about its middle to hold a thicker stroke. */
+export function withStroke<Shape extends ElementOf<"rect" | "ellipse" | "line">>(
+  shape: Shape,
+  strokeMm: number,
+): Shape {
+  const growth = shape.kind === "line" ? Math.max(0, strokeMm - shape.hMm) : 0;
+  return { ...shape, strokeMm, yMm: shape.yMm - growth / 2, hMm: shape.hMm + growth };
 }
 
 /**

@@ -1,4 +1,5 @@
 import type { Box } from "@/drawing/geometry";
+import type { Target } from "./hit-test";
 import type { Design, Element } from "./schema";
 
 export function labelBox({ widthMm, heightMm }: Pick<Design, "widthMm" | "heightMm">): Box {
@@ -25,4 +26,15 @@ export function withFootprint<Placed extends Element>(element: Placed, box: Box)
 
 export function backToFront({ elements }: Design): Element[] {
   return elements.slice().sort((a, b) => a.z - b.z);
+}
+
+export function targetOf(element: Element): Target {
+  const box = { ...footprint(element), id: element.id };
+  if (element.kind === "line")
+    return { ...box, resize: element.rotation % 180 === 0 ? "across" : "down" };
+  const isSquareCode = element.kind === "barcode" && element.symbology === "QR";
+  return {
+    ...box,
+    resize: isSquareCode || element.kind === "icon" || element.kind === "photo" ? "ratio" : "free",
+  };
 }

@@ -1,3 +1,4 @@
+import { isRetail } from "@/barcodes/symbology";
 import type { Needs } from "@/fill/entries";
 import { keyOf, placeholdersIn } from "@/fill/placeholders";
 import type { Design, Element } from "./schema";
@@ -17,6 +18,15 @@ export function designNeeds({ elements }: Design): Needs {
     placeholders: distinct(each.flatMap((needs) => needs.placeholders)),
     inkColumns: distinct(each.flatMap((needs) => needs.inkColumns)),
   };
+}
+
+export function hasRetailCodeFromData({ elements }: Design): boolean {
+  return elements.some(
+    (element) =>
+      element.kind === "barcode" &&
+      isRetail(element.symbology) &&
+      placeholdersIn(element.value).length > 0,
+  );
 }
 
 export function photoIdsOf({ elements }: Design): string[] {

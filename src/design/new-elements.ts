@@ -97,7 +97,7 @@ export function withSymbology(
   design: Design,
   element: ElementOf<"barcode">,
   symbology: Symbology,
-): Element {
+): ElementOf<"barcode"> {
   const isUntouched = element.value === startingValue(element.symbology);
   const needsValue =
     isUntouched && (element.symbology === "QR" || barcodeFault(symbology, element.value) !== null);

@@ -108,10 +108,7 @@ function paintText({ canvas, graphics }: Easel, mark: TextMark): void {
   paragraph.dispose();
 }
 
-function paintImage(
-  { canvas, graphics, images }: Easel,
-  { photoId, x, y, width, height }: ImageMark,
-): void {
+function paintImage({ canvas, images }: Easel, { photoId, x, y, width, height }: ImageMark): void {
   const image = images.get(photoId);
   if (!image) return;
   const whole = { x: 0, y: 0, width: image.width(), height: image.height() };

@@ -45,3 +45,18 @@ export function mappedIndex(list: ListSettings, placeholder: string): number {
   const index = chosen === undefined ? -1 : columnIndex(list, chosen);
   return index >= 0 ? index : columnIndex(list, placeholder);
 }
+
+/** Every column of a row that has `cellCount` cells, those that affect its label first. */
+export function usedColumnsFirst(
+  list: ListSettings,
+  needs: { placeholders: readonly string[]; inkColumns: readonly string[] },
+  cellCount: number,
+): number[] {
+  const named = [...needs.inkColumns, list.qtyColumn ?? ""].map((name) => columnIndex(list, name));
+  const all = Array.from(
+    { length: Math.max(cellCount, list.headers.length) },
+    (_, column) => column,
+  );
+  const used = [...needs.placeholders.map((name) => mappedIndex(list, name)), ...named];
+  return [...new Set([...used.filter((column) => column >= 0), ...all])];
+}

@@ -5,7 +5,7 @@ import { numberAt } from "./numbering";
 import { keyOf, NUMBER_PLACEHOLDER, type ValueOf } from "./placeholders";
 import { parseQuantity, type QuantityFault } from "./quantity";
 import { isChosen } from "./row-choice";
-import type { Fill, List, ListSettings } from "./schema";
+import type { Fill, List, ListSettings, Numbering } from "./schema";
 
 /** What a design asks of the fill. */
 export interface Needs {
@@ -27,6 +27,7 @@ export type FillFinding =
   | { kind: "bad-quantity"; fault: QuantityFault; value: string }
   | { kind: "set-aside"; as: "title" | "footer" | "header"; text: string }
   | { kind: "extra-cells"; text: string }
+  | { kind: "unused-data" }
   | { kind: "unreadable" }
   | { kind: "empty-row" };
 
@@ -74,18 +75,42 @@ export function entriesOf(fill: Fill, needs: Needs, freeCellCount: number): Entr
   }
   return {
     length: fill.numbering.count,
-    at(index) {
-      const number = numberAt(fill.numbering, index);
-      const placeholder: ValueOf = (key) => (key === NUMBER_PLACEHOLDER ? number : undefined);
-      return {
-        row: index + 1,
-        values: { ...NO_VALUES, placeholder },
-        copies: fill.copies,
-        findings: NONE,
-      };
-    },
+    at: (index) => ({
+      row: index + 1,
+      values: numberValues(fill.numbering, index),
+      copies: fill.copies,
+      findings: NONE,
+    }),
     general: needs.placeholders.filter((name) => keyOf(name) !== NUMBER_PLACEHOLDER).map(unmapped),
   };
+}
+
+/** One row as it would be with these cells, whether or not it is chosen. Numbering ignores them. */
+export function entryForRow(fill: Fill, needs: Needs, row: number, cells: string[]): Entry | null {
+  if (fill.mode !== "list" || !fill.list) return entriesOf(fill, needs, 1).at(row - 1);
+  const alone = {
+    ...fill.list,
+    headerRow: row - 1,
+    rows: [cells.map((cell) => cell.trim())],
+    unchosen: [],
+  };
+  return listEntries(alone, fill.copies, needs).at(0);
+}
+
+/** The first label's values, for a project whose rows are not in memory. */
+export function sampleValues(
+  fill: Omit<Fill, "list"> & { list: (ListSettings & { sample: string[] }) | null },
+  needs: Needs,
+): Values {
+  if (fill.mode === "numbering") return numberValues(fill.numbering, 0);
+  return fill.mode === "list" && fill.list
+    ? rowReader(fill.list, needs)(fill.list.sample)
+    : NO_VALUES;
+}
+
+function numberValues(numbering: Numbering, index: number): Values {
+  const number = numberAt(numbering, index);
+  return { ...NO_VALUES, placeholder: (key) => (key === NUMBER_PLACEHOLDER ? number : undefined) };
 }
 
 /** The sum of all copies, which may be far past the limit. */
@@ -100,7 +125,7 @@ export async function countLabels(fill: Fill, entries: Entries, pace: Pace): Pro
 }
 
 /** Looks the columns up once, and returns what reads a row through them. */
-export function rowReader(list: ListSettings, needs: Needs): (cells: readonly string[]) => Values {
+function rowReader(list: ListSettings, needs: Needs): (cells: readonly string[]) => Values {
   const mapped = new Map(needs.placeholders.map((name) => [keyOf(name), mappedIndex(list, name)]));
   const inked = new Map(needs.inkColumns.map((name) => [keyOf(name), columnIndex(list, name)]));
   return (cells) => ({
@@ -184,6 +209,8 @@ function listFindings(list: List, needs: Needs): Entries["general"] {
   if (general.length > 0 && list.headers.some((name) => name.includes(REPLACEMENT_CHARACTER))) {
     general.push({ row: list.headerRow, finding: { kind: "unreadable" } });
   }
+  if (needs.placeholders.length + wanted.length === 0)
+    general.push({ row: null, finding: { kind: "unused-data" } });
   list.above.slice(0, -1).forEach((cells, index) => {
     if (cells.length > 0) general.push({ row: index + 1, finding: setAside("title", cells) });
   });

@@ -2,7 +2,7 @@ import { columnNames } from "./columns";
 import { keyOf } from "./placeholders";
 import type { List } from "./schema";
 import { joinLines } from "./split-lines";
-import { findLastRow } from "./table-shape";
+import { EDGE_LINES, findLastRow, type Line, linesWithContent } from "./table-shape";
 
 type Cut = Pick<List, "headers" | "headerRow" | "lastRow" | "above" | "rows">;
 
@@ -28,7 +28,14 @@ export function allLines({ above, headers, headerRow, rows }: List): string[][] 
 }
 
 export function listText(list: List): string {
-  return joinLines(allLines(list), list.delimiter);
+  return list.source ?? joinLines(allLines(list), list.delimiter);
+}
+
+/** The title above the header and the footer below the data. */
+export function setAsideLines({ above, rows, headerRow, lastRow }: List): Line[] {
+  const footer = lastRow === null ? [] : linesWithContent(rows, lastRow - headerRow, EDGE_LINES);
+  for (const line of footer) line.row += headerRow;
+  return [...linesWithContent(above.slice(0, -1), 0, EDGE_LINES), ...footer];
 }
 
 export function rowNumber(list: List, index: number): number {

@@ -7,3 +7,12 @@ export function numberAt({ start, step, pad, prefix, suffix }: Numbering, index:
   const digits = String(value < 0 ? -value : value).padStart(pad, "0");
   return `${prefix}${value < 0 ? "-" : ""}${digits}${suffix}`;
 }
+
+/** The first two and the last: "BOX-01, BOX-02 … BOX-12". */
+export function numberingSample(numbering: Numbering): string {
+  const { count } = numbering;
+  const first = Array.from({ length: count > 3 ? 2 : count }, (_, index) =>
+    numberAt(numbering, index),
+  );
+  return first.join(", ") + (count > 3 ? ` … ${numberAt(numbering, count - 1)}` : "");
+}

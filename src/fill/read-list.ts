@@ -86,7 +86,7 @@ export function readWithDelimiter(
   delimiter: Delimiter,
   context: ReadContext,
 ): Promise<List> {
-  const source = list.source ?? listText(list);
+  const source = listText(list);
   return readList(
     { fileName: list.fileName, source, delimiter, hasHeader: list.headerRow > 0 },
     context,

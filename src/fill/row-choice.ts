@@ -30,6 +30,14 @@ export function withChoice(list: List, rows: readonly number[], chosen: boolean)
   return { ...list, unchosen };
 }
 
+export function withOnly(list: List, rows: readonly number[]): List {
+  return withChoice(
+    { ...list, unchosen: [[rowNumber(list, 0), rowNumber(list, list.rows.length)]] },
+    rows,
+    true,
+  );
+}
+
 /** The numbers of the data rows that hold every word of `query`. */
 export async function searchRows(
   { rows, headerRow, lastRow }: Pick<List, "rows" | "headerRow" | "lastRow">,

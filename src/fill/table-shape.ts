@@ -18,7 +18,7 @@ const SIGN_OFF = new RegExp(
   "i",
 );
 
-interface Line {
+export interface Line {
   row: number;
   cells: string[];
   filled: number;
@@ -56,6 +56,14 @@ export function findHeaderRow(lines: string[][], known: ReadonlySet<string>): nu
     if (knownNames(line.cells, known) > knownNames(header.cells, known)) header = line;
   }
   return header.row;
+}
+
+/** Typed names have no header. Cells from a spreadsheet have one unless their first line holds a figure. */
+export function startsWithHeader(text: string, placeholders: readonly string[]): boolean {
+  const cells = (text.trimStart().split("\n", 1)[0] ?? "").split("\t");
+  if (knownNames(cells, new Set(placeholders.filter((name) => name.length > 1).map(keyOf))) > 0)
+    return true;
+  return cells.length > 1 && !cells.some((cell) => /^\s*\d/.test(cell));
 }
 
 function isTitle({ cells, filled }: Line, next: string[] | undefined, usual: number): boolean {

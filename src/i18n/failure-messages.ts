@@ -2,6 +2,7 @@ import { BackupRefused, MAX_BACKUP_MB } from "@/backup/format";
 import { ListRefused } from "@/fill/read-list";
 import { MAX_COLUMNS } from "@/fill/schema";
 import { OutputFailed } from "@/stores/output-actions";
+import { PhotoRefused } from "@/stores/photo-actions";
 import { i18n } from "./i18next";
 
 export function listFailure(error: unknown): string {
@@ -10,6 +11,10 @@ export function listFailure(error: unknown): string {
   if (refusal.kind === "open-quote")
     return i18n.t("fill.refusals.open-quote", { row: refusal.row });
   return i18n.t(`fill.refusals.${refusal.kind}`, { max: MAX_COLUMNS });
+}
+
+export function photoFailure(error: unknown): string {
+  return i18n.t(`editor.photo.${error instanceof PhotoRefused ? error.reason : "failed"}`);
 }
 
 export function outputFailure(error: unknown): string {

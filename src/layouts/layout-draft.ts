@@ -1,7 +1,9 @@
+import type { Region } from "@/base/region";
 import { type Excess, excessOf } from "./fit";
 import { formatLength, parseLength, parseNumber } from "./lengths";
 import { type PageKey, pageKeyOf, pageSize, PAPERS } from "./paper";
 import { type Layout, MAX_ACROSS, MAX_PAGE_MM, type Unit } from "./schema";
+import { BUILT_IN_LAYOUTS, ONE_UP } from "./stock";
 
 const MIN_SIZE_MM = 2;
 
@@ -29,16 +31,29 @@ export type FieldFault =
 export interface LayoutDraft {
   /** Exact millimetres, which a change of unit only shows differently. */
   layout: Layout;
-  page: PageKey;
+  /** A roll's page is its one label, and follows that label's size. */
+  page: PageKey | "roll";
   /** What the user typed, for the fields that they have touched. */
   typed: Partial<Record<LayoutField, string>>;
 }
 
 export function draftOf(layout: Layout): LayoutDraft {
-  return { layout, page: pageKeyOf(pageSize(layout)), typed: {} };
+  const page = pageKeyOf(pageSize(layout));
+  const fillsPage = layout.labelWmm === layout.pageWmm && layout.labelHmm === layout.pageHmm;
+  return { layout, page: page === "custom" && fillsPage ? "roll" : page, typed: {} };
 }
 
-function isCount(field: LayoutField): boolean {
+/** The region's commonest sheet, without the two margins that would only get in the way of a change. */
+export function starterLayout({ paper, unit }: Region): Layout {
+  const model = BUILT_IN_LAYOUTS.find((layout) => pageKeyOf(pageSize(layout)) === paper)!;
+  return { ...model, unit, marginRight: 0, marginBottom: 0 };
+}
+
+function asRoll(layout: Layout): Layout {
+  return { ...layout, ...ONE_UP, pageWmm: layout.labelWmm, pageHmm: layout.labelHmm };
+}
+
+export function isCount(field: LayoutField): boolean {
   return COUNTS.some((count) => count === field);
 }
 
@@ -72,7 +87,11 @@ export function fieldFault({ layout, typed }: LayoutDraft, field: LayoutField): 
 export function withText(draft: LayoutDraft, field: LayoutField, text: string): LayoutDraft {
   const value = read(field, text, draft.layout.unit);
   const layout = typeof value === "number" ? { ...draft.layout, [field]: value } : draft.layout;
-  return { ...draft, layout, typed: { ...draft.typed, [field]: text } };
+  return {
+    ...draft,
+    layout: draft.page === "roll" ? asRoll(layout) : layout,
+    typed: { ...draft.typed, [field]: text },
+  };
 }
 
 export function withUnit(draft: LayoutDraft, unit: Unit): LayoutDraft {
@@ -84,7 +103,10 @@ export function withUnit(draft: LayoutDraft, unit: Unit): LayoutDraft {
   );
 }
 
-export function withPage(draft: LayoutDraft, page: PageKey): LayoutDraft {
+export function withPage(draft: LayoutDraft, page: LayoutDraft["page"]): LayoutDraft {
+  const { labelWmm, labelHmm, radiusMm } = draft.typed;
+  if (page === "roll")
+    return { page, layout: asRoll(draft.layout), typed: { labelWmm, labelHmm, radiusMm } };
   if (page === "custom") return { ...draft, page };
   const { width, height } = PAPERS[page];
   return {

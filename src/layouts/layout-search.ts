@@ -2,7 +2,7 @@ import { fold } from "@/base/fold";
 import { MM_PER_INCH } from "@/drawing/units";
 import { cellCount } from "./cells";
 import { parseLength } from "./lengths";
-import { type PageKey, pageKeyOf, pageSize } from "./paper";
+import { pageKeyOf, pageSize } from "./paper";
 import type { Layout } from "./schema";
 import type { ProductCode, Stock } from "./stock";
 
@@ -16,15 +16,6 @@ export interface LayoutMatch {
   layout: Layout;
   /** The product that the query named. */
   code?: ProductCode;
-}
-
-/** Sheets of the region's paper come first, and otherwise the order stays. */
-export function regionFirst<Item extends { layout: Layout }>(
-  items: readonly Item[],
-  paper: PageKey,
-): Item[] {
-  const isLocal = ({ layout }: Item) => pageKeyOf(pageSize(layout)) === paper;
-  return [...items.filter(isLocal), ...items.filter((item) => !isLocal(item))];
 }
 
 /** Finds layouts by product code, label size, name, paper or count, best match first. */

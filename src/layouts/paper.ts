@@ -25,3 +25,7 @@ export function pageKeyOf(page: Size): PageKey {
   if (isSamePage(page, PAPERS.a4)) return "a4";
   return isSamePage(page, PAPERS.letter) ? "letter" : "custom";
 }
+
+export function isRoll(layout: Layout): boolean {
+  return layout.cols === 1 && layout.rows === 1 && pageKeyOf(pageSize(layout)) === "custom";
+}

@@ -19,6 +19,17 @@ export interface Stock {
 /** The catalogue starts with these five. */
 const SHEET_IDS = ["letter-30", "letter-10", "a4-21", "a4-14", "a4-65"];
 
+export const ONE_UP = {
+  cols: 1,
+  rows: 1,
+  marginTop: 0,
+  marginLeft: 0,
+  marginRight: 0,
+  marginBottom: 0,
+  gapX: 0,
+  gapY: 0,
+};
+
 function single(id: string, unit: Unit, { width, height }: Size): Layout {
   return {
     id,
@@ -30,14 +41,7 @@ function single(id: string, unit: Unit, { width, height }: Size): Layout {
     pageHmm: height,
     labelWmm: width,
     labelHmm: height,
-    cols: 1,
-    rows: 1,
-    marginTop: 0,
-    marginLeft: 0,
-    marginRight: 0,
-    marginBottom: 0,
-    gapX: 0,
-    gapY: 0,
+    ...ONE_UP,
     radiusMm: 0,
     shape: "rect",
     updatedAt: new Date(0).toISOString(),

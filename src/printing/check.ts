@@ -33,12 +33,30 @@ const SEVERITY: Record<Finding["kind"], Severity> = {
   "missing-picture": "warning",
   "unmapped-placeholder": "warning",
   "missing-column": "warning",
+  "unused-data": "warning",
   "set-aside": "note",
   "empty-row": "note",
 };
 
 export function severityOf({ kind }: Finding): Severity {
   return SEVERITY[kind];
+}
+
+/** How many rows have a problem of each severity, and the first of the worst problems. */
+export function tally(problems: readonly Problem[]): {
+  rows: Record<Severity, number>;
+  worst: Problem | undefined;
+} {
+  const rows = { error: 0, warning: 0, note: 0 };
+  const first: Partial<Record<Severity, Problem>> = {};
+  const lastRow: Partial<Record<Severity, number | null>> = {};
+  for (const problem of problems) {
+    const severity = severityOf(problem.finding);
+    if (problem.row === null || problem.row !== lastRow[severity]) rows[severity]++;
+    lastRow[severity] = problem.row;
+    first[severity] ??= problem;
+  }
+  return { rows, worst: first.error ?? first.warning ?? first.note };
 }
 
 export type Blocker =
@@ -54,21 +72,18 @@ export interface Checked {
   blocker: Blocker | null;
 }
 
-export function limitBlocker({ fill }: Pick<Content, "fill">, total: number): Blocker | null {
-  if (fill.mode === "list" && !fill.list) return { kind: "no-list" };
-  if (total > MAX_LABELS) return { kind: "too-many", total };
-  return total === 0 && fill.mode !== "list" ? { kind: "no-labels", cause: undefined } : null;
-}
-
 /** Composes every label far enough to know what is wrong with it. */
 export async function checkLabels(content: Content, pace: Pace): Promise<Checked> {
   const { fill, entries, composer } = content;
-  const blocker = limitBlocker(content, await countLabels(fill, entries, stageOf(pace, 0, 0.1)));
-  if (blocker) return { labels: [], problems: [], blocker };
+  if (fill.mode === "list" && !fill.list)
+    return { labels: [], problems: [], blocker: { kind: "no-list" } };
+  const total = await countLabels(fill, entries, stageOf(pace, 0, 0.1));
+  if (total > MAX_LABELS) return { labels: [], problems: [], blocker: { kind: "too-many", total } };
 
   const shared = composer.sharedFlaws.map((finding) => ({ row: null, finding }));
   const checked: Checked = { labels: [], problems: [...shared, ...entries.general], blocker: null };
-  const rows = composer.sharedFlaws.some(isError) ? 0 : entries.length;
+  const isHopeless = composer.sharedFlaws.some(isError) || (total === 0 && fill.mode !== "list");
+  const rows = isHopeless ? 0 : entries.length;
   for (let index = 0; index < rows; index++) {
     checkEntry(content, index, checked);
     if (pace.due()) await pace.rest(0.1 + (0.9 * index) / rows);

@@ -17,10 +17,12 @@ export interface PrintRange {
 export interface Run {
   labels: readonly Label[];
   sheets: Sheets;
+  /** How much of the whole job comes before this, when it is a range. */
+  skipped?: { labels: number; pages: number };
 }
 
 /** The index of the first label on a page, which counts from 0. */
-export function firstOnPage({ layout, firstCells }: Sheets, page: number): number {
+function firstOnPage({ layout, firstCells }: Sheets, page: number): number {
   return page === 0 ? 0 : firstCells.length + (page - 1) * cellCount(layout);
 }
 
@@ -33,7 +35,7 @@ export function pageCount({ labels, sheets }: Run): number {
 }
 
 /** The cells that get a label on a page, in print order. */
-export function filledCells({ labels, sheets }: Run, page: number): number[] {
+function filledCells({ labels, sheets }: Run, page: number): number[] {
   const cells = page === 0 ? sheets.firstCells : freeCells(sheets.layout, NEW_SHEET);
   return cells.slice(0, Math.max(0, labels.length - firstOnPage(sheets, page)));
 }
@@ -42,12 +44,21 @@ export function filledCells({ labels, sheets }: Run, page: number): number[] {
 export function narrowRun(run: Run, range: PrintRange | null): Run {
   if (!range) return run;
   const { labels, sheets } = run;
-  if (range.of === "labels") return { sheets, labels: labels.slice(range.from - 1, range.to) };
+  const pages = range.of === "pages" ? range.from - 1 : 0;
+  const [start = 0, end] = [range.from - 1, range.to].map((at) =>
+    range.of === "pages" ? firstOnPage(sheets, at) : at,
+  );
   return {
-    sheets:
-      range.from === 1 ? sheets : { ...sheets, firstCells: freeCells(sheets.layout, NEW_SHEET) },
-    labels: labels.slice(firstOnPage(sheets, range.from - 1), firstOnPage(sheets, range.to)),
+    labels: labels.slice(start, end),
+    sheets: pages === 0 ? sheets : { ...sheets, firstCells: freeCells(sheets.layout, NEW_SHEET) },
+    skipped: { labels: start, pages },
   };
+}
+
+/** For each filled cell of a page, its label's place in the whole job, counted from 1. */
+export function labelNumbers(run: Run, page: number): Map<number, number> {
+  const before = (run.skipped?.labels ?? 0) + firstOnPage(run.sheets, page);
+  return new Map(filledCells(run, page).map((cell, place) => [cell, before + place + 1]));
 }
 
 /** The cells that are gone from the last sheet after this run. None if it is used up. */

@@ -12,7 +12,7 @@ export const IMAGE_DPI = 300;
 
 export type LabelCut = Pick<Layout, "shape" | "radiusMm">;
 
-const UNCUT: LabelCut = { shape: "rect", radiusMm: 0 };
+export const UNCUT: LabelCut = { shape: "rect", radiusMm: 0 };
 
 /** One label's marks on white paper, the way up that it is read. */
 export function labelDrawing(design: Design, marks: readonly Mark[], cut = UNCUT): Drawing {

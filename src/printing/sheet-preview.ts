@@ -10,7 +10,7 @@ import { cellBox, freeCells, NEW_SHEET } from "@/layouts/cells";
 import { pageSize } from "@/layouts/paper";
 import type { Layout } from "@/layouts/schema";
 import { BACKING, blankSheet, cellOutlines, DIE_CUT } from "@/layouts/sheet-marks";
-import { createImposer, filledCells, firstOnPage, type Run } from "./impose";
+import { createImposer, labelNumbers, type Run } from "./impose";
 
 /** Screen points that the rulers take, left of the page and above it. */
 export const RULER_POINTS = 26;
@@ -30,15 +30,14 @@ export function sheetPreview(run: Run, options: PreviewOptions): Drawing {
   const { page, point, measure } = options;
   const { layout, firstCells } = run.sheets;
   const { width, height } = pageSize(layout);
-  const first = firstOnPage(run.sheets, page);
   const free = new Set(firstCells);
   const used = page === 0 ? freeCells(layout, NEW_SHEET).filter((cell) => !free.has(cell)) : [];
   const marks = [
     ...blankSheet(layout, Math.max(width, height) / point).marks,
     ...used.flatMap((cell) => usedCell(layout, cell, point)),
     ...createImposer(run)(page),
-    ...filledCells(run, page).flatMap((cell, place) =>
-      numberBadge(first + place + 1, cellBox(layout, cell), point, measure),
+    ...[...labelNumbers(run, page)].flatMap(([cell, number]) =>
+      numberBadge(number, cellBox(layout, cell), point, measure),
     ),
     ...rulers(layout, options),
   ];

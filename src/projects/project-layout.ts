@@ -1,17 +1,13 @@
 import { rescale } from "@/design/rescale";
 import type { Design } from "@/design/schema";
 import type { Size } from "@/drawing/geometry";
-import { cellCount, NEW_SHEET, turnPage } from "@/layouts/cells";
-import { pageKeyOf, pageSize } from "@/layouts/paper";
+import { NEW_SHEET, turnPage } from "@/layouts/cells";
+import { isRoll } from "@/layouts/paper";
 import type { Layout } from "@/layouts/schema";
 import type { Project } from "./schema";
 
 /** Narrower than any shipping label. */
 const ADDRESS_ROLL_MM = 70;
-
-export function isRoll(layout: Layout): boolean {
-  return cellCount(layout) === 1 && pageKeyOf(pageSize(layout)) === "custom";
-}
 
 /** The catalogue gives address rolls as they are fed, narrow edge first. They are read lengthwise. */
 function isReadTurned(layout: Layout): boolean {

@@ -2,6 +2,7 @@ import type { Region } from "@/base/region";
 import { startingValue } from "@/design/new-elements";
 import type { Design } from "@/design/schema";
 import type { Layout } from "@/layouts/schema";
+import { findStock } from "@/layouts/stock";
 import { blankDesign } from "./project-layout";
 import { arrange, type Recipe } from "./template-layout";
 
@@ -40,8 +41,8 @@ const SUGGESTED: Record<TemplateId, Record<Region["paper"], string>> = {
   freezer: { a4: "a4-21", letter: "letter-30" },
 };
 
-export function suggestedLayoutId(template: TemplateId, { paper }: Region): string {
-  return SUGGESTED[template][paper];
+export function suggestedLayout(template: TemplateId, { paper }: Region): Layout {
+  return findStock(SUGGESTED[template][paper])!.layout;
 }
 
 export function templateDesign(

@@ -11,10 +11,14 @@ const RECORD_VERSION = 1;
 export const LISTS_FOLDER = "lists";
 export const PHOTOS_FOLDER = "photos";
 
+const storedListSchema = listSettingsSchema.extend({
+  tableFile: z.string(),
+  /** The start of the first row, so that a thumbnail needs no file. */
+  sample: z.array(z.string()),
+});
+
 const storedProjectSchema = projectSchema.extend({
-  fill: fillSchema.extend({
-    list: listSettingsSchema.extend({ tableFile: z.string() }).nullable(),
-  }),
+  fill: fillSchema.extend({ list: storedListSchema.nullable() }),
 });
 
 /** The partly used sheet that the last print on a layout left. Its id is the layout's. */

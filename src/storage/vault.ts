@@ -17,6 +17,9 @@ import {
 } from "./records";
 import { decodeTable, encodeTable } from "./table-file";
 
+/** In columns, and in characters to a column. */
+const SAMPLE_SIZE = 100;
+
 type StorageServices = Pick<Services, "records" | "files" | "newId">;
 
 /** The device's copy of the records. Call `save` and `sweep` one at a time. */
@@ -50,12 +53,14 @@ export async function openVault({ records: store, files, newId }: StorageService
     const { rows, above, source, ...settings } = project.fill.list;
     const tableFile = knownFile ?? `${LISTS_FOLDER}/${newId()}.jsonl`;
     if (!knownFile) unwritten.set(tableFile, { rows, above, source });
-    return { ...project, fill: { ...project.fill, list: { ...settings, tableFile } } };
+    const firstRow = rows.find((cells) => cells.some(Boolean)) ?? [];
+    const sample = firstRow.slice(0, SAMPLE_SIZE).map((cell) => cell.slice(0, SAMPLE_SIZE));
+    return { ...project, fill: { ...project.fill, list: { ...settings, tableFile, sample } } };
   }
 
   async function unpack(project: StoredProject): Promise<Project> {
     if (!project.fill.list) return { ...project, fill: { ...project.fill, list: null } };
-    const { tableFile, ...settings } = project.fill.list;
+    const { tableFile, sample: _, ...settings } = project.fill.list;
     const table =
       unwritten.get(tableFile) ?? (await decodeTable(await files.read(tableFile, "utf8")));
     return { ...project, fill: { ...project.fill, list: { ...settings, ...table } } };

@@ -1,12 +1,12 @@
 import { type Backup, pictureType } from "@/backup/format";
-import { arrivals } from "@/backup/merge";
+import { arrivals, type ChangeCounts, countChanges } from "@/backup/merge";
 import { readBackup } from "@/backup/read-backup";
 import { writeBackup } from "@/backup/write-backup";
 import type { Pace } from "@/base/pace";
 import type { Photo } from "@/design/schema";
 import { outboxPath } from "@/storage/outbox";
 import { writePhoto } from "@/storage/photo-files";
-import { PHOTOS_FOLDER } from "@/storage/records";
+import { PHOTOS_FOLDER, type Records } from "@/storage/records";
 import type { Workbench } from "./workbench";
 
 /** Returns the names of any projects that could not be read whole and are not in the file. */
@@ -35,26 +35,25 @@ export async function shareBackup(
   return leftOut;
 }
 
-/** Null if the user picks nothing. */
-export async function pickBackup({ services, ads }: Workbench, pace: Pace): Promise<Backup | null> {
-  ads.steppingOut();
-  const file = await services.pickers.file();
-  return file && readBackup(file, pace);
+export interface RestorePreview {
+  backup: Backup;
+  counts: ChangeCounts;
 }
 
-/** Resolves to whether it is all saved. A failure or a cancel among the photos changes nothing. */
-export async function restoreBackup(
-  { library, services }: Workbench,
-  backup: Backup,
-  pace: Pace,
-): Promise<boolean> {
+/** Changes nothing. Null if the user picks no file. */
+export async function pickBackup(bench: Workbench, pace: Pace): Promise<RestorePreview | null> {
+  bench.ads.steppingOut();
+  const file = await bench.services.pickers.file();
+  if (!file) return null;
+  const backup = await readBackup(file, pace);
+  return { backup, counts: countChanges(backup, await presentRecords(bench)) };
+}
+
+/** A failure or a cancel among the photos changes nothing. */
+export async function restoreBackup(bench: Workbench, backup: Backup, pace: Pace): Promise<void> {
+  const { library, services } = bench;
   await library.exclusively(async () => {
-    const onDevice = new Set(await services.files.list(PHOTOS_FOLDER));
-    // A photo whose file is gone counts as absent, so that a backup can mend it.
-    const intact = [...library.store.getState().photos].filter(([, { filePath }]) =>
-      onDevice.has(filePath),
-    );
-    const incoming = arrivals(backup.photos, new Map(intact));
+    const incoming = arrivals(backup.photos, (await presentRecords(bench)).photos);
     const photos: Photo[] = [];
     for (const photo of incoming) {
       await pace.rest(photos.length / incoming.length);
@@ -75,5 +74,15 @@ export async function restoreBackup(
       arrivals(backup.projects, present.projects).map((project) => library.pack(project)),
     );
   });
-  return library.save();
+  await library.save();
+}
+
+/** A photo whose file is gone counts as absent, so that a backup can mend it. */
+async function presentRecords({ library, services }: Workbench): Promise<Records> {
+  const onDevice = new Set(await services.files.list(PHOTOS_FOLDER));
+  const records = library.store.getState();
+  return {
+    ...records,
+    photos: new Map([...records.photos].filter(([, { filePath }]) => onDevice.has(filePath))),
+  };
 }

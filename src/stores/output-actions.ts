@@ -4,13 +4,15 @@ import type { Label } from "@/design/compose";
 import { photoIdsOf } from "@/design/needs";
 import { renderPng } from "@/drawing/skia-painter";
 import { pageSize } from "@/layouts/paper";
+import { type Checked, checkLabels } from "@/printing/check";
 import { buildDocument, type Pages, type PrintDocument } from "@/printing/document";
 import { createImposer, pageCount, type Run } from "@/printing/impose";
+import { contentOf, type Sheets } from "@/printing/job";
 import { imagePixels, labelDrawing, withResolution } from "@/printing/label-image";
 import type { Project } from "@/projects/schema";
 import { outboxPath } from "@/storage/outbox";
 import { photoDataUri } from "@/storage/photo-files";
-import type { Workbench } from "./workbench";
+import { sceneOf, type Workbench } from "./workbench";
 
 /** A renderer that has died never answers. This allows for a slow phone, and more for each page. */
 const RENDER_TIMEOUT_MS = 180_000;
@@ -20,6 +22,16 @@ export class OutputFailed extends Error {
   constructor(readonly reason: "timed-out" | "photo") {
     super(reason);
   }
+}
+
+export function checkNow(
+  bench: Workbench,
+  project: Project,
+  sheets: Sheets,
+  pace: Pace,
+): Promise<Checked> {
+  const scene = sceneOf(bench, bench.library.store.getState().photos);
+  return checkLabels(contentOf(project, sheets.firstCells.length, scene), pace);
 }
 
 export function labelPages({ library }: Workbench, project: Project, run: Run): Pages {

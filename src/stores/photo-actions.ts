@@ -5,16 +5,18 @@ import { writePhoto } from "@/storage/photo-files";
 import { type OpenProject, openProject } from "./open-project";
 import type { Workbench } from "./workbench";
 
-export type PhotoRequest = Extract<ElementRequest, { kind: "photo" }>;
+export class PhotoRefused extends Error {
+  constructor(readonly reason: "denied" | "unreadable") {
+    super(reason);
+  }
+}
 
-type PhotoOutcome = PhotoRequest | Exclude<PhotoPick["outcome"], "picked">;
-
-/** Saves first, since Android may end the app while the camera is up. */
+/** Null on a cancel. Saves first, since Android may end the app while the camera is up. */
 export async function pickPhoto(
   bench: Workbench,
   open: OpenProject,
   source: PhotoSource,
-): Promise<PhotoOutcome> {
+): Promise<ElementRequest | null> {
   const { library, services } = bench;
   open.flush();
   library.prefer({ awaitsPhoto: open.store.getState().project.id });
@@ -32,7 +34,7 @@ export async function resumeInterruptedPhoto(bench: Workbench): Promise<void> {
   if (awaitsPhoto === null) return;
   library.prefer({ awaitsPhoto: null });
   const request = await keep(bench, await services.pickers.interruptedPhoto());
-  if (typeof request === "string") return;
+  if (!request) return;
   const open = await openProject(bench, awaitsPhoto);
   open.edit(({ design, ...project }) => ({
     ...project,
@@ -41,8 +43,12 @@ export async function resumeInterruptedPhoto(bench: Workbench): Promise<void> {
   open.close();
 }
 
-async function keep({ library, services }: Workbench, pick: PhotoPick): Promise<PhotoOutcome> {
-  if (pick.outcome !== "picked") return pick.outcome;
+async function keep(
+  { library, services }: Workbench,
+  pick: PhotoPick,
+): Promise<ElementRequest | null> {
+  if (pick.outcome === "cancelled") return null;
+  if (pick.outcome !== "picked") throw new PhotoRefused(pick.outcome);
   const photoId = services.newId();
   await library.exclusively(async () =>
     library.put("photos", [await writePhoto(services, photoId, pick.photo)]),

@@ -10,11 +10,18 @@ import { freeName } from "@/projects/project-list";
 import type { Records } from "@/storage/records";
 import { touched, type Workbench } from "./workbench";
 
+/** The corrections that are in force, one for each page. */
 export function calibrationsOf(
   { calibrations }: Pick<Records, "calibrations">,
   printerId: string,
 ): Calibration[] {
-  return [...calibrations.values()].filter((calibration) => calibration.printerId === printerId);
+  const own = [...calibrations.values()].filter(
+    (calibration) => calibration.printerId === printerId,
+  );
+  return own.filter((calibration) => {
+    const page = calibratedPage(calibration);
+    return !page || findCalibration(own, printerId, page) === calibration;
+  });
 }
 
 /** Returns the new printer's id. New projects start with it. */
@@ -33,9 +40,10 @@ export function renamePrinter(bench: Workbench, printer: Printer, name: string):
 
 /** Projects that named it are then read as having no printer. */
 export function deletePrinter({ library }: Workbench, printerId: string): void {
+  const all = [...library.store.getState().calibrations.values()];
   library.remove(
     "calibrations",
-    calibrationsOf(library.store.getState(), printerId).map(({ id }) => id),
+    all.filter((each) => each.printerId === printerId).map(({ id }) => id),
   );
   library.remove("printers", [printerId]);
 }

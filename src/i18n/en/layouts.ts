@@ -1,9 +1,10 @@
 export const layouts = {
-  papers: { a4: "A4", letter: "US Letter", custom: "Custom size" },
+  papers: { a4: "A4", letter: "US Letter", roll: "Roll", custom: "Other size" },
   sheetName: "{{paper}} {{labels}}",
   singleName: "Single {{size}}",
   round: "{{size}} round",
   perSheet: "{{size}} · {{labels}} per sheet",
+  fitsProduct: "{{product}} and similar",
   onPaper: "{{size}} · {{labels}} on {{paper}}",
   onRoll: "{{size}} · roll",
   forRolls: "For label printers and rolls",
@@ -14,6 +15,7 @@ export const layouts = {
   sections: {
     suggested: "Suggested",
     current: "Current",
+    new: "New",
     builtIn: "Built in",
     custom: "Custom",
     used: "Used before",
@@ -41,9 +43,9 @@ export const layouts = {
     unit: "Unit",
     unitNames: { mm: "Millimetres", in: "Inches" },
     pageSize: "Page size",
-    rollHint:
-      "For a roll, make the page the size of one label, with one column, one row and no margins.",
-    sections: { page: "Page", labels: "Labels", margins: "Margins", gaps: "Gaps and corners" },
+    rollHint: "Each label is a page of its own. Its width runs across the print head.",
+    marginHint: "The top and left margins place the labels. The other two only check the fit.",
+    sections: { page: "Page", labels: "Labels", spacing: "Margins and gaps" },
     shape: "Shape",
     shapes: { rect: "Rectangle", round: "Round or oval" },
     fields: {

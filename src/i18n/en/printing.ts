@@ -21,8 +21,7 @@ export const printing = {
     empty: "Cell {{cell}}, empty",
     filled: "Cell {{cell}}, label {{label}}",
   },
-  sections: { sheet: "Sheet", printer: "Printer", more: "More ways to print" },
-  layout: "Layout: {{name}}",
+  sections: { sheet: "Layout", printer: "Calibration", more: "More ways to print" },
   skipFirst: "Skip first",
   newSheet: "Use a new sheet",
   leftover: {
@@ -35,14 +34,14 @@ export const printing = {
   cutLines: "Cut lines",
   cutLinesHint: "Outline each label, for plain paper",
   printer: "Printer",
-  noPrinter: "None",
-  uncorrected: "No correction is applied",
+  noPrinter: "None: no correction",
   calibrated: "Calibrated for {{paper}}",
   notCalibrated: "Not calibrated for {{paper}}",
   addPrinterHint: "If prints land off the labels, calibrate once",
   range: {
     label: "What to print",
     kinds: { all: "All", pages: "Pages", labels: "Labels" },
+    empty: "No label is in that range. Make From no higher than To.",
     from: "From",
     to: "To",
     hints: {
@@ -53,13 +52,14 @@ export const printing = {
   paperAdvice: "Choose {{paper}} paper and 100% / actual size.",
   image: {
     which: "Label number",
+    making: "Making the image",
     size: "{{width}} × {{height}} px, {{dpi}} dpi",
     share: "Share image",
     preview: "The label",
   },
   mark: {
     title: "Mark as printed?",
-    body: "Peelwell then remembers what is left of the last sheet.",
+    body: "Do this once the labels have come out. The project gets a Printed badge, and a partly used sheet is remembered.",
     confirm: "Mark as printed",
     decline: "Not now",
   },
@@ -77,14 +77,15 @@ export const printing = {
   },
   check: {
     title: "Problems",
-    clear: "Every label is checked",
     none: "No problems left",
-    leftOut_one: "{{count, number}} row has an error and is left out",
-    leftOut_other: "{{count, number}} rows have errors and are left out",
-    warnings_one: "{{count, number}} warning",
-    warnings_other: "{{count, number}} warnings",
-    notes_one: "{{count, number}} row makes no label",
-    notes_other: "{{count, number}} rows make no label",
+    counts: {
+      error_one: "{{count, number}} row is left out",
+      error_other: "{{count, number}} rows are left out",
+      warning_one: "{{count, number}} warning",
+      warning_other: "{{count, number}} warnings",
+      note_one: "{{count, number}} row makes no label",
+      note_other: "{{count, number}} rows make no label",
+    },
     review: "Review",
     everyLabel: "Every label",
     number: "Label {{row}}",
@@ -129,6 +130,8 @@ export const printing = {
     "extra-cells":
       "The row has more cells than the header ('{{text}}'), so its columns may have shifted. Put quotation marks around a value that holds the delimiter.",
     unreadable: "The row has unreadable characters. Save the file as CSV UTF-8 and pick it again.",
+    "unused-data":
+      "The label uses no column of the list, so all labels are the same. Add columns in Data fill.",
     "empty-row": "Every column that the label uses is empty.",
   },
 } as const;

@@ -1,1 +1,41 @@
-export const projects = {} as const;
+export const projects = {
+  menu: "Menu",
+  search: "Search projects",
+  create: "New project",
+  restore: "Restore backup",
+  empty: "No labels yet",
+  emptyHint: "Design a label for the sheets or rolls you already have, and print it from here.",
+  noMatch: "No projects match '{{query}}'",
+  printed: "Printed",
+  copyName: "{{name}} copy",
+  deleteHint: "Stays in Trash for {{days}} days",
+  noLayout: "No layout",
+  when: { today: "Today, {{time}}", yesterday: "Yesterday, {{time}}" },
+  unreadable: {
+    title_one: "{{count}} saved item can't be read",
+    title_other: "{{count}} saved items can't be read",
+    body: "Nothing was deleted. Updating the app or restoring a backup may bring back what is missing.",
+  },
+  open: {
+    listFailed: "This project's list can't be read",
+    listFailedBody:
+      "The design is safe. Try again, or go on without the list and pick it again in Data fill.",
+    withoutList: "Open without the list",
+    layoutMissing: "This project's layout can't be read. Choose another to go on.",
+  },
+  trash: {
+    title: "Trash",
+    empty: "Trash is empty",
+    rule: "Deleted projects stay here for {{days}} days.",
+    daysLeft_one: "{{count}} day left",
+    daysLeft_other: "{{count}} days left",
+    restore: "Restore",
+    restoreNamed: "Restore {{name}}",
+    deleteForever: "Delete forever",
+    deleteNamed: "Delete forever: {{name}}",
+    deleteTitle: "Delete {{name}} forever?",
+    emptyTrash: "Empty Trash",
+    emptyTitle: "Delete everything in Trash forever?",
+    deleteBody: "This can't be undone.",
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { LayoutEditorScreen as default } from "@/screens/layout-editor/layout-editor-screen";

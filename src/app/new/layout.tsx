@@ -1,0 +1,1 @@
+export { FirstLayoutScreen as default } from "@/screens/new-project/first-layout-screen";

@@ -1,0 +1,1 @@
+export { ProjectStack as default } from "@/screens/project/project-stack";

@@ -1,0 +1,1 @@
+export { ChangeLayoutScreen as default } from "@/screens/project/change-layout-screen";

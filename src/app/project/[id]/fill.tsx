@@ -1,0 +1,1 @@
+export { DataFillScreen as default } from "@/screens/data-fill/data-fill-screen";

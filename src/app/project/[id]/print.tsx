@@ -1,0 +1,1 @@
+export { PrintSetupScreen as default } from "@/screens/print-setup/print-setup-screen";

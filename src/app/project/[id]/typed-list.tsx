@@ -1,0 +1,1 @@
+export { TypedListScreen as default } from "@/screens/data-fill/typed-list-screen";

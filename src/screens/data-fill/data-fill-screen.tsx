@@ -1,0 +1,77 @@
+import Printer from "lucide-react-native/icons/printer";
+import { useTranslation } from "react-i18next";
+import { useWorkbench } from "@/components/hooks/use-workbench";
+import { Button } from "@/components/ui/button";
+import { Segmented } from "@/components/ui/choices";
+import { Fill, Inline } from "@/components/ui/flow";
+import { Notice } from "@/components/ui/notice";
+import { Footer, Screen } from "@/components/ui/screen";
+import { Scroll } from "@/components/ui/scroll";
+import { Text } from "@/components/ui/text";
+import type { Checked } from "@/printing/check";
+import { withFillMode } from "@/projects/project-fill";
+import { CheckSummary } from "@/screens/project/check-summary";
+import { useCheck } from "@/screens/project/use-check";
+import { useContent, useGoTo, useLayout, useOpenProject } from "@/screens/project/use-project";
+import { PlainCopies } from "./copies-field";
+import { ListFill } from "./list-fill";
+import { NumberingFill } from "./numbering-fill";
+
+const MODES = ["none", "numbering", "list"] as const;
+
+export function DataFillScreen() {
+  const { t } = useTranslation();
+  const { newId } = useWorkbench().services;
+  const { edit } = useOpenProject();
+  const { shape } = useLayout();
+  const content = useContent();
+  const { mode } = content.fill;
+  const { latest: checked } = useCheck(content);
+  return (
+    <Screen title={t("fill.title")}>
+      <Scroll>
+        <Segmented
+          label={t("fill.mode")}
+          value={mode}
+          options={MODES.map((value) => ({ value, label: t(`fill.modes.${value}`) }))}
+          onChange={(next) =>
+            edit((project) => withFillMode(project, next, { id: newId(), shape }))
+          }
+        />
+        {mode === "none" && <PlainCopies />}
+        {mode === "numbering" && <NumberingFill />}
+        {mode === "list" && (
+          <ListFill findings={checked?.problems[0] && <CheckSummary checked={checked} />} />
+        )}
+      </Scroll>
+      <TotalFooter checked={checked} />
+    </Screen>
+  );
+}
+
+function TotalFooter({ checked }: { checked: Checked | undefined }) {
+  const { t } = useTranslation();
+  const goTo = useGoTo();
+  const blocker = checked?.blocker;
+  const isOver = blocker?.kind === "too-many";
+  const total = isOver ? blocker.total : checked?.labels.length;
+  return (
+    <Footer>
+      {checked && isOver && <CheckSummary checked={checked} />}
+      <Inline>
+        <Fill>
+          <Text aria-live="polite" numberOfLines={2}>
+            {total === undefined ? t("fill.counting") : t("fill.total", { count: total })}
+          </Text>
+        </Fill>
+        <Button
+          look="accent"
+          icon={Printer}
+          label={t("printing.title")}
+          disabled={isOver || blocker?.kind === "no-list"}
+          onPress={() => goTo("print")}
+        />
+      </Inline>
+    </Footer>
+  );
+}

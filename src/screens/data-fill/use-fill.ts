@@ -1,0 +1,32 @@
+import type { Pace } from "@/base/pace";
+import { designNeeds } from "@/design/needs";
+import type { ReadContext } from "@/fill/read-list";
+import type { Fill, List } from "@/fill/schema";
+import { withFill, withListEdit } from "@/projects/project-fill";
+import { useOpenProject } from "@/screens/project/use-project";
+
+interface FillEditor {
+  setFill(change: Partial<Fill>): void;
+  editList(change: (list: List) => List): void;
+  /** Replaces the list with what `read` gives. A refusal, a cancel or null leaves it as it was. */
+  loadList(read: (context: ReadContext) => Promise<List | null>, pace: Pace): Promise<void>;
+}
+
+export function useFillEditor(): FillEditor {
+  const { edit, store } = useOpenProject();
+  const setFill = (change: Partial<Fill>) => edit((project) => withFill(project, change));
+  return {
+    setFill,
+    editList: (change) => edit((project) => withListEdit(project, change)),
+    async loadList(read, pace) {
+      const { design, fill } = store.getState().project;
+      const list = await read({
+        previous: fill.list,
+        placeholders: designNeeds(design).placeholders,
+        pace,
+      });
+      await pace.rest(1);
+      if (list) setFill({ mode: "list", list });
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { useLocalSearchParams } from "expo-router";
+import Crosshair from "lucide-react-native/icons/crosshair";
+import { useTranslation } from "react-i18next";
+import { useLibrary } from "@/components/hooks/use-workbench";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Footer, Screen } from "@/components/ui/screen";
+import { Scroll } from "@/components/ui/scroll";
+import { NotFoundScreen } from "@/screens/shell/not-found-screen";
+import { calibrationsOf } from "@/stores/printer-actions";
+import { goCalibrate } from "./add-printer";
+import { CalibrationCard } from "./calibration-card";
+
+export function PrinterScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const printer = useLibrary(({ printers }) => printers.get(id));
+  const calibrations = useLibrary((state) => state.calibrations);
+  if (!printer) return <NotFoundScreen />;
+
+  const own = calibrationsOf({ calibrations }, id);
+  const calibrate = (
+    <Button
+      look={own.length === 0 ? "accent" : "plain"}
+      icon={Crosshair}
+      label={t("printers.calibrate")}
+      onPress={() => goCalibrate(id)}
+    />
+  );
+  return (
+    <Screen title={printer.name}>
+      {own.length === 0 ? (
+        <EmptyState title={t("printers.notCalibrated")} body={t("printers.uncalibratedHint")}>
+          {calibrate}
+        </EmptyState>
+      ) : (
+        <>
+          <Scroll>
+            {own.map((calibration) => (
+              <CalibrationCard key={calibration.id} calibration={calibration} />
+            ))}
+          </Scroll>
+          <Footer>{calibrate}</Footer>
+        </>
+      )}
+    </Screen>
+  );
+}
