@@ -6,15 +6,14 @@ import { listFailure, restoreFailure } from "@/i18n/failure-messages";
 import { blockerMessage, findingMessage } from "@/i18n/problem-messages";
 import { findLayout } from "@/layouts/stock";
 import type { PickedFile } from "@/platform/services";
-import { checkLabels } from "@/printing/check";
 import type { PrintDocument } from "@/printing/document";
-import { contentOf, sheetsOf } from "@/printing/job";
+import { sheetsOf } from "@/printing/job";
 import { withFill } from "@/projects/project-fill";
 import type { Project } from "@/projects/schema";
 import { restoreBackup } from "@/stores/backup-actions";
 import { openProject } from "@/stores/open-project";
-import { documentOf, labelPages } from "@/stores/output-actions";
-import { sceneOf, type Workbench } from "@/stores/workbench";
+import { checkNow, documentOf, labelPages } from "@/stores/output-actions";
+import type { Workbench } from "@/stores/workbench";
 
 /** With no screen to keep alive, work never has to pause. */
 export const FLAT_OUT: Pace = { due: () => false, rest: async () => undefined };
@@ -53,12 +52,11 @@ export async function withListFile(project: Project, file: PickedFile): Promise<
 
 /** What Print setup does up to the hand-over to expo-print. Throws where the app would block. */
 export async function printJob(bench: Workbench, project: Project): Promise<PrintJob> {
-  const { layouts, photos } = bench.library.store.getState();
+  const { layouts } = bench.library.store.getState();
   const layout = findLayout(layouts, project.layoutId);
   if (!layout) throw new Error(`There is no layout ${project.layoutId}.`);
   const sheets = sheetsOf(project, layout);
-  const content = contentOf(project, sheets.firstCells.length, sceneOf(bench, photos));
-  const { labels, problems, blocker } = await checkLabels(content, FLAT_OUT);
+  const { labels, problems, blocker } = await checkNow(bench, project, sheets, FLAT_OUT);
   if (blocker)
     throw new Error(blockerMessage(blocker, { unit: layout.unit, mode: project.fill.mode }));
   return {

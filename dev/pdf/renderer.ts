@@ -1,5 +1,5 @@
-import type { PrintDocument } from "@/printing/document";
 import { chromium } from "playwright-core";
+import type { PrintDocument } from "@/printing/document";
 import { FONTS } from "../fonts";
 import { fontPath } from "../node/font-files";
 import { chromiumPath } from "./chromium";
