@@ -14,7 +14,7 @@ interface Scanned {
 }
 
 // Left to itself, the library fetches its WebAssembly from a CDN.
-const wasmPath = createRequire(import.meta.url).resolve("zxing-wasm/reader/zxing_reader.wasm");
+const wasmPath = createRequire(`${process.cwd()}/`).resolve("zxing-wasm/reader/zxing_reader.wasm");
 prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(readFileSync(wasmPath)).buffer } });
 
 const upcEDetails = z.object({ UPCE: z.string() });

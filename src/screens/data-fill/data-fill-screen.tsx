@@ -4,7 +4,6 @@ import { useWorkbench } from "@/components/hooks/use-workbench";
 import { Button } from "@/components/ui/button";
 import { Segmented } from "@/components/ui/choices";
 import { Fill, Inline } from "@/components/ui/flow";
-import { Notice } from "@/components/ui/notice";
 import { Footer, Screen } from "@/components/ui/screen";
 import { Scroll } from "@/components/ui/scroll";
 import { Text } from "@/components/ui/text";

@@ -1,0 +1,58 @@
+import { expect } from "@playwright/test";
+import axe from "axe-core";
+import { test } from "./support/app";
+import { tour } from "./support/tour";
+
+const VIEWS = {
+  "phone-light": { viewport: { width: 390, height: 844 }, colorScheme: "light" },
+  "phone-dark": { viewport: { width: 390, height: 844 }, colorScheme: "dark" },
+  narrow: { viewport: { width: 320, height: 568 }, colorScheme: "light" },
+  landscape: { viewport: { width: 844, height: 390 }, colorScheme: "dark" },
+  tablet: { viewport: { width: 820, height: 1180 }, colorScheme: "light" },
+};
+
+/** The controls under 44 points. A switch's target is its row, and a sheet's cells are drawn to scale. */
+function smallTargets() {
+  const controls = document.querySelectorAll(
+    "button, select, textarea, input:not([role=switch]), [role=radio], [role=tab], [role=checkbox]",
+  );
+  return [...controls]
+    .filter((control) => {
+      const { width, height } = control.getBoundingClientRect();
+      return width > 0 && Math.min(width, height) < 43.5 && !control.ariaLabel?.startsWith("Cell ");
+    })
+    .map((control) => control.ariaLabel ?? control.textContent);
+}
+
+for (const [view, settings] of Object.entries(VIEWS)) {
+  test.describe(view, () => {
+    test.use(settings);
+
+    // The pictures land in test-results/screens, to be looked at.
+    test("every screen passes axe, has thumb-sized targets and fits the width", async ({
+      app,
+      page,
+    }) => {
+      test.slow();
+      await page.evaluate(axe.source);
+      let count = 10;
+      await tour(app, async (name) => {
+        await page.waitForFunction(() => document.getAnimations().length === 0);
+        const { violations } = await page.evaluate(() =>
+          globalThis.axe.run({ runOnly: ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"] }),
+        );
+        await page.screenshot({ path: `test-results/screens/${view}/${count++}-${name}.png` });
+        expect
+          .soft(
+            violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+            name,
+          )
+          .toEqual([]);
+        expect.soft(await page.evaluate(smallTargets), name).toEqual([]);
+        expect
+          .soft(await page.evaluate(() => document.documentElement.scrollWidth), name)
+          .toBe(settings.viewport.width);
+      });
+    });
+  });
+}

@@ -1,0 +1,1 @@
+module.exports = require("../../dev/metro-for")(__dirname);
