@@ -66,7 +66,7 @@ test.describe("in the United States", () => {
 
   test("Letter, inches and month-first dates are the defaults", async ({ app, page }) => {
     await app.tap("New project", "Blank");
-    await expect(page.getByRole("button", { name: /per sheet/ }).first()).toContainText(
+    await expect(page.getByRole("button", { name: / labels, / }).first()).toContainText(
       "US Letter 30",
     );
     await app.tap("New layout");

@@ -24,6 +24,15 @@ function smallTargets() {
     .map((control) => control.ariaLabel ?? control.textContent);
 }
 
+/** Resolves once nothing has moved or changed for a moment. */
+async function settled() {
+  let before;
+  while (before !== document.body.innerHTML || document.getAnimations().length > 0) {
+    before = document.body.innerHTML;
+    await new Promise((resolve) => setTimeout(resolve, 250));
+  }
+}
+
 for (const [view, settings] of Object.entries(VIEWS)) {
   test.describe(view, () => {
     test.use(settings);
@@ -37,7 +46,7 @@ for (const [view, settings] of Object.entries(VIEWS)) {
       await page.evaluate(axe.source);
       let count = 10;
       await tour(app, async (name) => {
-        await page.waitForFunction(() => document.getAnimations().length === 0);
+        await page.evaluate(settled);
         const { violations } = await page.evaluate(() =>
           globalThis.axe.run({ runOnly: ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"] }),
         );

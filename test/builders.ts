@@ -4,7 +4,7 @@ import { findStock } from "@/layouts/stock";
 import { blankDesign } from "@/projects/project-layout";
 import { projectSchema } from "@/projects/schema";
 
-export const CREATED = "2027-01-07T09:00:00.000Z";
+const CREATED = "2027-01-07T09:00:00.000Z";
 
 export function stockLayout(id) {
   return findStock(id).layout;

@@ -4,19 +4,17 @@ export interface Region {
   paper: "letter" | "a4";
   /** A dayjs format. */
   dateFormat: string;
-  decimalSeparator: string;
 }
 
 interface Locale {
   languageTag: string;
   regionCode: string | null;
-  decimalSeparator: string | null;
 }
 
 // The regions for which Unicode CLDR gives US Letter as the paper size.
 const LETTER_REGIONS = new Set("BZ CA CL CO CR GT MX NI PA PH PR SV US VE".split(" "));
 
-export function regionOf({ languageTag, regionCode, decimalSeparator }: Locale): Region {
+export function regionOf({ languageTag, regionCode }: Locale): Region {
   return {
     unit: regionCode === "US" || regionCode === "CA" ? "in" : "mm",
     paper: LETTER_REGIONS.has(regionCode ?? "") ? "letter" : "a4",
@@ -24,7 +22,6 @@ export function regionOf({ languageTag, regionCode, decimalSeparator }: Locale):
     dateFormat: dateFormatOf(
       regionCode ? `${languageTag.split("-")[0]}-${regionCode}` : languageTag,
     ),
-    decimalSeparator: decimalSeparator === "," ? "," : ".",
   };
 }
 

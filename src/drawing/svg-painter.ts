@@ -1,4 +1,4 @@
-import type { Matrix } from "./geometry";
+import { type Matrix, placement } from "./geometry";
 import { INKS } from "./inks";
 import type { GroupMark, ImageMark, Mark, PathMark, TextMark } from "./marks";
 import { withDirection } from "./text-line";
@@ -7,6 +7,7 @@ import { round3 } from "./units";
 /** A photo is defined once as a square of this side, and each use scales it to its box. */
 const PHOTO_SIDE = 1000;
 
+const IDENTITY = placement(0, 0);
 const MARKUP = /[<>&]/;
 
 export interface SvgPainter {
@@ -18,50 +19,55 @@ export interface SvgPainter {
 }
 
 export function createSvgPainter(): SvgPainter {
-  const uses = new Map<GroupMark, string>();
+  const defined = new Map<GroupMark | string, string>();
   const photos = new Map<string, string>();
   let shared = "";
 
-  function paint(marks: readonly Mark[]): string {
+  /** `dx` and `dy` stand for the groups above that only move things: each element slows the engine. */
+  function paint(marks: readonly Mark[], dx = 0, dy = 0): string {
     let svg = "";
     for (const mark of marks) {
-      if (mark.kind === "text") svg += textElement(mark);
-      else if (mark.kind === "path") svg += pathElement(mark);
-      else if (mark.kind === "image") svg += imageElement(mark);
-      else svg += mark.repeated ? reference(mark) : groupElement(mark);
+      if (mark.kind === "text") svg += textElement(mark, dx, dy);
+      else if (mark.kind === "path") svg += pathElement(mark, transformAttribute(IDENTITY, dx, dy));
+      else if (mark.kind === "image") svg += imageElement(mark, dx, dy);
+      else if (mark.repeated) svg += repeatElement(mark, dx, dy);
+      else svg += groupElement(mark, dx, dy);
     }
     return svg;
   }
 
-  let nextId = 0;
-  function define(tag: string, content: string): string {
-    const id = `d${nextId++}`;
+  function define(key: GroupMark | string, tag: string, content: string): string {
+    const id = `d${defined.size}`;
+    defined.set(key, id);
     shared += `<${tag} id="${id}">${content}</${tag}>`;
     return id;
   }
 
-  function reference(group: GroupMark): string {
-    const use = uses.get(group) ?? `<use href="#${define("g", groupElement(group))}"/>`;
-    uses.set(group, use);
-    return use;
+  function repeatElement(group: GroupMark, dx: number, dy: number): string {
+    const id = defined.get(group) ?? define(group, "g", groupElement(group, 0, 0));
+    return `<use href="#${id}"${transformAttribute(IDENTITY, dx, dy)}/>`;
   }
 
-  const clips = new Map<string, string>();
-  function groupElement({ marks, transform, clip }: GroupMark): string {
-    let attributes = transform ? ` transform="${transformList(transform)}"` : "";
-    if (clip) {
-      const id = clips.get(clip) ?? define("clipPath", `<path d="${clip}"/>`);
-      clips.set(clip, id);
-      attributes += ` clip-path="url(#${id})"`;
-    }
-    return attributes ? `<g${attributes}>${paint(marks)}</g>` : paint(marks);
+  function groupElement(
+    { marks, transform = IDENTITY, clip }: GroupMark,
+    dx: number,
+    dy: number,
+  ): string {
+    if (!clip && onlyMoves(transform)) return paint(marks, dx + transform[4], dy + transform[5]);
+    const clipId = clip && (defined.get(clip) ?? define(clip, "clipPath", `<path d="${clip}"/>`));
+    const clipping = clipId ? ` clip-path="url(#${clipId})"` : "";
+    return `<g${transformAttribute(transform, dx, dy)}${clipping}>${paint(marks)}</g>`;
   }
 
-  function imageElement({ photoId, x, y, width, height }: ImageMark): string {
+  function imageElement(
+    { photoId, x, y, width, height }: ImageMark,
+    dx: number,
+    dy: number,
+  ): string {
     const id = photos.get(photoId) ?? `p${photos.size}`;
     photos.set(photoId, id);
-    const transform = transformList([width / PHOTO_SIDE, 0, 0, height / PHOTO_SIDE, x, y]);
-    return `<use href="#${id}" transform="${transform}"/>`;
+    const transform = placement(x, y, width / PHOTO_SIDE, height / PHOTO_SIDE);
+    return `<use href="#${id}"${transformAttribute(transform, dx, dy)}/>`;
   }
 
   function definitions(photoUris: ReadonlyMap<string, string>): string {
@@ -75,26 +81,39 @@ export function createSvgPainter(): SvgPainter {
   return { paint, definitions, photoIds: () => [...photos.keys()] };
 }
 
-function transformList([a, b, c, d, e, f]: Matrix): string {
-  const shift = `${round3(e)} ${round3(f)}`;
-  if (a === 1 && b === 0 && c === 0 && d === 1) return `translate(${shift})`;
-  // A scale multiplies lengths as long as the page, so it needs more digits than they do.
-  return `matrix(${[a, b, c, d].map((scale) => Math.round(scale * 1e7) / 1e7).join(" ")} ${shift})`;
+function onlyMoves(matrix: Matrix): boolean {
+  return matrix[0] === 1 && matrix[3] === 1 && matrix[1] === 0 && matrix[2] === 0;
 }
 
-function pathElement({ d, fill = "none", stroke }: PathMark): string {
-  let attributes = fill === INKS.black ? "" : ` fill="${fill}"`;
+function transformAttribute(matrix: Matrix, dx: number, dy: number): string {
+  const shift = `${round3(matrix[4] + dx)} ${round3(matrix[5] + dy)}`;
+  if (onlyMoves(matrix)) return shift === "0 0" ? "" : ` transform="translate(${shift})"`;
+  return ` transform="matrix(${matrix.slice(0, 4).map(roundScale).join(" ")} ${shift})"`;
+}
+
+/** A scale multiplies lengths as long as the page, so it needs more digits than they do. */
+function roundScale(scale: number): number {
+  return Math.round(scale * 1e7) / 1e7;
+}
+
+function pathElement({ d, fill = "none", stroke }: PathMark, transform: string): string {
+  let attributes = fill === INKS.black ? transform : `${transform} fill="${fill}"`;
   if (stroke) attributes += ` stroke="${stroke.color}" stroke-width="${round3(stroke.width)}"`;
   if (stroke?.round) attributes += ` stroke-linecap="round" stroke-linejoin="round"`;
   return `<path d="${d}"${attributes}/>`;
 }
 
-function textElement({ text, x, y, width, size, bold, color }: TextMark): string {
+function textElement(
+  { text, x, y, width, size, bold, color }: TextMark,
+  dx: number,
+  dy: number,
+): string {
   const style =
     (bold ? ` font-weight="700"` : "") + (color === INKS.black ? "" : ` fill="${color}"`);
   return (
-    `<text x="${round3(x)}" y="${round3(y)}" font-size="${round3(size)}"${style}` +
-    ` textLength="${round3(width)}" lengthAdjust="spacingAndGlyphs">${escapeText(withDirection(text))}</text>`
+    `<text x="${round3(x + dx)}" y="${round3(y + dy)}" font-size="${round3(size)}"${style}` +
+    ` textLength="${round3(width)}" lengthAdjust="spacingAndGlyphs">` +
+    `${escapeText(withDirection(text))}</text>`
   );
 }
 

@@ -49,8 +49,10 @@ export function findHeaderRow(lines: string[][], known: ReadonlySet<string>): nu
   const counts = sample.map((line) => line.filled).sort((a, b) => a - b);
   const usual = counts[Math.floor(counts.length * 0.75)] ?? 0;
   const top = sample.slice(0, EDGE_LINES);
-  // The last line cannot be a header: it would leave no data.
-  let header = top.slice(0, -1).find((line) => !isTitle(line, lines[line.row], usual)) ?? top[0];
+  // A header on the last line would leave no data, so that needs a gap above it to be believed.
+  const isLast = ({ row }: Line) => row === sample.at(-1)?.row && lines[row - 2]?.length !== 0;
+  let header =
+    top.find((line) => !isLast(line) && !isTitle(line, lines[line.row], usual)) ?? top[0];
   if (!header) return 0;
   for (const line of top) {
     if (knownNames(line.cells, known) > knownNames(header.cells, known)) header = line;

@@ -55,7 +55,8 @@ function stockOf(entry: Entry, index: number): Stock {
   );
   // Projects store this id, so an entry's first code must never change.
   const id =
-    SHEET_IDS[index] ?? `${codes[0]?.brand} ${codes[0]?.code}`.toLowerCase().replace(/\W+/g, "-");
+    SHEET_IDS[index] ??
+    `${codes[0]?.brand} ${codes[0]?.code}`.toLowerCase().match(/\w+/g)!.join("-");
   const page = paper === "a4" || paper === "letter" ? PAPERS[paper] : entry;
   const layout: Layout = {
     ...single(id, paper === "letter" ? "in" : "mm", entry),

@@ -28,7 +28,7 @@ export interface KeyValueStore {
   remove(key: string): Promise<void>;
 }
 
-export type FileEncoding = "utf8" | "base64";
+type FileEncoding = "utf8" | "base64";
 
 /** Paths are relative to the app's document folder, with "/" between their parts. */
 export interface FileStore {

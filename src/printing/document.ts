@@ -32,7 +32,11 @@ interface DocumentContext {
   pace: Pace;
 }
 
-const SYSTEM_TYPEFACE = { ios: "-apple-system,sans-serif", android: "sans-serif" };
+// Without geometricPrecision Chromium rounds each letter's advance. With it, WebKit does.
+const SYSTEM_TYPE = {
+  ios: "font-family:-apple-system,sans-serif",
+  android: "font-family:sans-serif;text-rendering:geometricPrecision",
+};
 
 export async function buildDocument(
   pages: Pages,
@@ -56,7 +60,7 @@ export async function buildDocument(
     `@page{margin:0}html,body{margin:0;width:${block.width}px}` +
     `div,svg{display:block;overflow:hidden;width:${block.width}px;height:${block.height}px}` +
     `div+div{break-before:page}` +
-    `svg{font-family:${SYSTEM_TYPEFACE[platform]};text-rendering:geometricPrecision}text{white-space:pre}`;
+    `svg{${SYSTEM_TYPE[platform]}}text{white-space:pre}`;
   const open = `<div><svg viewBox="0 0 ${round3(block.width * block.mmPerPx)} ${round3(block.height * block.mmPerPx)}">`;
   const close = "</svg></div>";
   const html =

@@ -1,3 +1,4 @@
+import { layOutBarcode, MIN_MODULE_MM } from "@/barcodes/layout";
 import type { Symbology } from "@/barcodes/symbology";
 import { labelBox } from "@/design/footprint";
 import { type LabelShape, safeArea } from "@/design/new-elements";
@@ -7,6 +8,7 @@ import { type Box, clamp, contain, inset } from "@/drawing/geometry";
 import type { Ink } from "@/drawing/inks";
 import { MM_PER_POINT } from "@/drawing/units";
 
+const SMALLEST_PT = 5;
 const LINE_ROOM = 1.3;
 const ICON_EMS = 3.8;
 const GAP_EMS = 0.8;
@@ -40,7 +42,31 @@ export interface Recipe {
   folded?: boolean;
 }
 
-export function arrange(recipe: Recipe, blank: Design, shape: LabelShape): Design {
+/**
+ * The fullest form of a template that is legible on this label. It gives up its icon, frame or code
+ * first, then its fold, then its lesser rows.
+ */
+export function arrangeBest(forms: Recipe[], blank: Design, shape: LabelShape): Design {
+  const last = forms.at(-1)!;
+  const bare = { ...last, icon: undefined, code: undefined, framed: false };
+  const title = {
+    ...bare,
+    folded: false,
+    rows: last.rows.filter((row) => row.kind === "text" && row.bold),
+  };
+  const designs = [...forms, bare, { ...bare, folded: false }].map((form) =>
+    arrange(form, blank, shape),
+  );
+  return designs.find(({ elements }) => elements.every(isLegible)) ?? arrange(title, blank, shape);
+}
+
+function isLegible(element: Element): boolean {
+  if (element.kind !== "barcode") return !("sizePt" in element) || element.sizePt >= SMALLEST_PT;
+  const spec = { ...element, width: element.wMm, height: element.hMm };
+  return layOutBarcode(spec, () => 0).moduleMm >= MIN_MODULE_MM;
+}
+
+function arrange(recipe: Recipe, blank: Design, shape: LabelShape): Design {
   let area = safeArea(blank, shape);
   const short = Math.min(blank.widthMm, blank.heightMm);
   const elements: Element[] = [];
@@ -130,9 +156,14 @@ function panelElements(recipe: Recipe, area: Box): Element[] {
     ];
   }
 
+  if (!icon) {
+    const em = emFor(ems, rows);
+    return rowElements(recipe, band(area, rows * em), em, recipe.align ?? "center");
+  }
+
   const picture = {
     kind: "icon",
-    iconKey: icon ?? "",
+    iconKey: icon,
     stroke: "regular",
     color: recipe.ink,
   } as const;
@@ -166,7 +197,7 @@ function rowElements(
       Math.max(1, Math.floor((size * em) / MM_PER_POINT / SIZE_STEP_PT)) * SIZE_STEP_PT;
     const style = {
       sizePt,
-      minSizePt: Math.min(sizePt, 5),
+      minSizePt: Math.min(sizePt, SMALLEST_PT),
       bold: false,
       align,
       color: "black",

@@ -4,7 +4,7 @@ import type { Design } from "@/design/schema";
 import type { Layout } from "@/layouts/schema";
 import { findStock } from "@/layouts/stock";
 import { blankDesign } from "./project-layout";
-import { arrange, type Recipe } from "./template-layout";
+import { arrangeBest, type Recipe } from "./template-layout";
 
 export const TEMPLATE_IDS = [
   "pantry",
@@ -51,17 +51,28 @@ export function templateDesign(
   words: TemplateWords,
   region: Region,
 ): Design {
-  return arrange(recipes(words, region.dateFormat)[template], blankDesign(layout), layout.shape);
+  return arrangeBest(
+    [recipes(words, region.dateFormat)[template]].flat(),
+    blankDesign(layout),
+    layout.shape,
+  );
 }
 
 function recipes(
   { title, detail, from, to, useBy }: TemplateWords,
   format: string,
-): Record<TemplateId, Recipe> {
+): Record<TemplateId, Recipe | Recipe[]> {
   const heading = { kind: "text", text: title, size: 2, bold: true } as const;
   const note = { kind: "text", text: detail, size: 1 } as const;
   const today = { kind: "date", prefix: detail, offsetDays: 0, format, size: 1 } as const;
   const rule = { kind: "line" } as const;
+  const address: Recipe = {
+    ink: "black",
+    align: "left",
+    ems: 19,
+    rows: [{ ...heading, size: 1.75 }],
+  };
+  const price: Recipe = { ink: "black", ems: 8, rows: [note, { ...heading, size: 2.2 }] };
   return {
     pantry: {
       ink: "orange",
@@ -92,26 +103,25 @@ function recipes(
       ems: 10.5,
       rows: [{ ...heading, size: 1.25 }, note],
     },
-    shipping: {
-      ink: "black",
-      align: "left",
-      ems: 19,
-      rows: [
-        { kind: "text", text: from, size: 0.8, bold: true },
-        note,
-        { ...rule, height: 2 },
-        { kind: "text", text: to, size: 0.8, bold: true },
-        { ...heading, size: 1.75 },
-        { ...rule, height: 2.5 },
-      ],
-      code: { symbology: "CODE128", value: "ORDER-1042", height: 7 },
-    },
-    price: {
-      ink: "black",
-      ems: 8,
-      rows: [note, { ...heading, size: 2.2 }],
-      code: { symbology: "EAN13", value: startingValue("EAN13"), height: 3.6 },
-    },
+    shipping: [
+      {
+        ...address,
+        rows: [
+          { kind: "text", text: from, size: 0.8, bold: true },
+          note,
+          { ...rule, height: 2 },
+          { kind: "text", text: to, size: 0.8, bold: true },
+          ...address.rows,
+          { ...rule, height: 2.5 },
+        ],
+        code: { symbology: "CODE128", value: "ORDER-1042", height: 7 },
+      },
+      address,
+    ],
+    price: (["EAN13", "EAN8"] as const).map((symbology) => ({
+      ...price,
+      code: { symbology, value: startingValue(symbology), height: 3.6 },
+    })),
     cable: {
       ink: "blue",
       icon: "plug",

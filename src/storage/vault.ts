@@ -29,6 +29,8 @@ export interface Vault extends Loaded {
   /** Parts a project from its rows, which go to `tableFile` if they are already there, or else to a new file. */
   pack(project: Project, tableFile?: string): StoredProject;
   unpack(project: StoredProject): Promise<Project>;
+  /** The photo and list files that exist, or are waiting to be written. */
+  files(): Promise<Set<string>>;
   /** Brings the device up to date. If it is cut off anywhere, each item is whole, old or new. */
   save(records: Records): Promise<void>;
   /** Removes the files that neither `records` nor the device's records refer to. */
@@ -112,5 +114,13 @@ export async function openVault({ records: store, files, newId }: StorageService
     }
   }
 
-  return { ...loaded, inDoubt, pack, unpack, save, sweep };
+  return {
+    ...loaded,
+    inDoubt,
+    pack,
+    unpack,
+    save,
+    sweep,
+    files: async () => new Set([...unwritten.keys(), ...(await listFiles())]),
+  };
 }

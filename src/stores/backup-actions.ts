@@ -6,7 +6,7 @@ import type { Pace } from "@/base/pace";
 import type { Photo } from "@/design/schema";
 import { outboxPath } from "@/storage/outbox";
 import { writePhoto } from "@/storage/photo-files";
-import { PHOTOS_FOLDER, type Records } from "@/storage/records";
+import { copyRecords, type Records } from "@/storage/records";
 import type { Workbench } from "./workbench";
 
 /** Returns the names of any projects that could not be read whole and are not in the file. */
@@ -64,7 +64,7 @@ export async function restoreBackup(bench: Workbench, backup: Backup, pace: Pace
         }),
       );
     }
-    const present = library.store.getState();
+    const present = await presentRecords(bench);
     library.put("photos", photos);
     library.put("layouts", arrivals(backup.layouts, present.layouts));
     library.put("printers", arrivals(backup.printers, present.printers));
@@ -77,12 +77,20 @@ export async function restoreBackup(bench: Workbench, backup: Backup, pace: Pace
   await library.save();
 }
 
-/** A photo whose file is gone counts as absent, so that a backup can mend it. */
-async function presentRecords({ library, services }: Workbench): Promise<Records> {
-  const onDevice = new Set(await services.files.list(PHOTOS_FOLDER));
-  const records = library.store.getState();
-  return {
-    ...records,
-    photos: new Map([...records.photos].filter(([, { filePath }]) => onDevice.has(filePath))),
-  };
+/**
+ * Lets a backup mend what has lost its file: such a photo counts as absent, and such a project as
+ * a moment older than its own copy.
+ */
+async function presentRecords({ library }: Workbench): Promise<Records> {
+  const files = await library.files();
+  const records = copyRecords(library.store.getState());
+  for (const { id, filePath } of records.photos.values()) {
+    if (!files.has(filePath)) records.photos.delete(id);
+  }
+  for (const project of records.projects.values()) {
+    if (!project.fill.list || files.has(project.fill.list.tableFile)) continue;
+    const updatedAt = new Date(Date.parse(project.updatedAt) - 1).toISOString();
+    records.projects.set(project.id, { ...project, updatedAt });
+  }
+  return records;
 }

@@ -20,7 +20,7 @@ export interface LibraryState extends Records {
 }
 
 /** Everything the user has. A change shows at once, and is written to the device behind it. */
-export interface Library extends Pick<Vault, "pack" | "unpack" | "unreadable"> {
+export interface Library extends Pick<Vault, "pack" | "unpack" | "files" | "unreadable"> {
   store: StoreApi<LibraryState>;
   put<Each extends Kind>(kind: Each, items: Items[Each][]): void;
   remove(kind: Kind, ids: string[]): void;
@@ -96,6 +96,7 @@ export function createLibrary(vault: Vault): Library {
     store,
     pack: vault.pack,
     unpack: vault.unpack,
+    files: vault.files,
     unreadable: vault.unreadable,
     put,
     remove,

@@ -9,7 +9,7 @@ const MAX_UNDO_STEPS = 200;
 
 type Step = Pick<Project, "design" | "layoutId" | "pageTurned" | "usedCells" | "skipFirst">;
 
-export interface ProjectState {
+interface ProjectState {
   project: Project;
   past: Step[];
   future: Step[];

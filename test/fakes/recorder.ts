@@ -1,5 +1,5 @@
 /** How the next calls of a fake end. */
-export type Behaviour = "work" | "fail" | "cancel" | "hang";
+type Behaviour = "work" | "fail" | "cancel" | "hang";
 
 export interface Recorder {
   /** The name of every call so far, in order. */

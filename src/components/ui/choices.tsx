@@ -7,7 +7,7 @@ import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable, type TouchableProps } from "./touchable";
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
   /** Shown in place of the label. */

@@ -88,7 +88,7 @@ export function ConfirmSheet({
   );
   return (
     <Sheet title={title} onClose={onClose} footer={footer}>
-      <Scroll>
+      <Scroll isOnlyText>
         <Text tone="muted">{body}</Text>
       </Scroll>
     </Sheet>

@@ -6,14 +6,15 @@ import { CONTENT_WIDTH, space } from "@/styles/theme";
 /** A field tells its scroll view when it has the keyboard, and with null when it lets go. */
 export const FocusedField = createContext<(field: View | null) => void>(() => undefined);
 
-/** Scrolls a screen's or a sheet's content, and keeps the focused field in view when the keyboard shrinks it. */
-export function Scroll({
-  gap = "xl",
-  children,
-}: {
+interface ScrollProps {
   gap?: keyof typeof space;
+  /** With no control inside, it takes the focus itself so that a keyboard can scroll it. */
+  isOnlyText?: boolean;
   children: ReactNode;
-}) {
+}
+
+/** A screen's or a sheet's content. The focused field stays in view when the keyboard shrinks it. */
+export function Scroll({ gap = "xl", isOnlyText, children }: ScrollProps) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const focused = useRef<View>(null);
@@ -30,7 +31,12 @@ export function Scroll({
   }
 
   return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" onLayout={revealField}>
+    <ScrollView
+      ref={scroller}
+      tabIndex={isOnlyText ? 0 : undefined}
+      keyboardShouldPersistTaps="handled"
+      onLayout={revealField}
+    >
       <View ref={content} collapsable={false} style={styles.content(gap)}>
         <FocusedField value={noteFocus}>{children}</FocusedField>
       </View>

@@ -12,7 +12,13 @@ import { Text } from "./text";
 import { Touchable } from "./touchable";
 
 // Android's and the browser's pickers are buttons that open a menu. They lie unseen over our own face.
-const OVERLAY = { position: "absolute", width: "100%", height: "100%", opacity: 0.01 } as const;
+const OVERLAY = {
+  position: "absolute",
+  width: "100%",
+  height: "100%",
+  // TalkBack passes over a view that is wholly clear.
+  opacity: Platform.OS === "android" ? 0.01 : 0,
+} as const;
 
 export function Select<Value>({
   value,

@@ -3,7 +3,7 @@ export const layouts = {
   sheetName: "{{paper}} {{labels}}",
   singleName: "Single {{size}}",
   round: "{{size}} round",
-  perSheet: "{{size}} · {{labels}} per sheet",
+  perSheet: "{{labels}} labels, {{size}}",
   fitsProduct: "{{product}} and similar",
   onPaper: "{{size}} · {{labels}} on {{paper}}",
   onRoll: "{{size}} · roll",

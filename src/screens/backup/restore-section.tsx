@@ -89,7 +89,7 @@ function PreviewSheet({ preview: { backup, counts }, onConfirm, onClose }: Previ
   );
   return (
     <Sheet title={t("backup.restore.previewTitle")} onClose={onClose} footer={footer}>
-      <Scroll gap="md">
+      <Scroll gap="md" isOnlyText>
         <Text size="small" tone="muted">
           {t("backup.restore.madeAt", { when: whenText(backup.exportedAt, services) })}
         </Text>

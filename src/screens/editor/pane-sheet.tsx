@@ -7,6 +7,7 @@ import { Text } from "@/components/ui/text";
 import { radius, space } from "@/styles/theme";
 
 const WHOLE_PANE = ["100%"];
+const QUICK = { duration: 120 };
 
 interface PaneSheetProps {
   title: string;
@@ -38,8 +39,7 @@ export function PaneSheet({ title, actions, onClose, children }: PaneSheetProps)
         enableOverDrag={false}
         overDragResistanceFactor={0}
         enablePanDownToClose
-        // A field that takes the focus must already be on the screen.
-        animateOnMount={false}
+        animationConfigs={QUICK}
         onClose={onClose}
         // As one accessible element, the sheet would hide its controls from VoiceOver.
         accessible={false}

@@ -68,8 +68,8 @@ function TemplateTile({ template, chosen }: { template?: TemplateId; chosen: Lay
   );
 }
 
-const styles = StyleSheet.create(({ colors }) => ({
-  tile: { flexGrow: 1, flexBasis: "40%", gap: space.xs },
+const styles = StyleSheet.create(({ colors }, rt) => ({
+  tile: { flexGrow: 1, flexBasis: rt.screen.width < 600 ? "40%" : "18%", gap: space.xs },
   stage: {
     aspectRatio: 1.55,
     alignItems: "center",
