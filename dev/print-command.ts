@@ -1,12 +1,10 @@
-import { readFile, stat, writeFile } from "node:fs/promises";
+import { once } from "node:events";
+import { writeFile } from "node:fs/promises";
 import path from "node:path";
 import { parseArgs } from "node:util";
-import type { PickedFile } from "@/platform/services";
-import { openWorkbench } from "@/stores/workbench";
-import { loadNodeGraphics } from "./node/graphics";
-import { firstProject, printJob, withListFile } from "./node/print-job";
-import { createNodeServices } from "./node/services";
-import { startPdfRenderer } from "./pdf/renderer";
+import { Worker } from "node:worker_threads";
+import type { ComposeOrder } from "./node/compose-worker";
+import type { PrintJob } from "./node/print-job";
 
 const USAGE =
   "Usage: npm run -s print -- BACKUP.json --out FILE.pdf [--csv FILE] [--html FILE] [--platform ios|android]";
@@ -16,9 +14,11 @@ function fromUser(file: string): string {
   return path.resolve(process.env.INIT_CWD ?? "", file);
 }
 
-async function pick(file: string): Promise<PickedFile> {
-  const { size } = await stat(fromUser(file));
-  return { name: path.basename(file), size, bytes: () => readFile(fromUser(file)) };
+/** The app runs on a thread of its own, so that Chromium can start meanwhile. */
+async function compose(workerData: ComposeOrder): Promise<PrintJob> {
+  const worker = new Worker(new URL("node/compose-worker.ts", import.meta.url), { workerData });
+  const [job] = await once(worker, "message");
+  return job;
 }
 
 async function main(): Promise<void> {
@@ -29,19 +29,16 @@ async function main(): Promise<void> {
   });
   const { out, csv, html, platform = "android" } = values;
   const [backup] = positionals;
-  if (!backup || !out || positionals.length > 1 || (platform !== "ios" && platform !== "android"))
+  if (!backup || !out || positionals.length > 1 || (platform !== "ios" && platform !== "android")) {
     throw new Error(USAGE);
+  }
 
-  // Chromium starts while the labels are composed.
+  const composing = compose({ backup: fromUser(backup), csv: csv && fromUser(csv), platform });
+  const { startPdfRenderer }: typeof import("./pdf/renderer") = require("./pdf/renderer");
   const starting = startPdfRenderer();
   const started = starting.catch(() => null);
   try {
-    const bench = await openWorkbench(createNodeServices(await loadNodeGraphics(), platform));
-    const project = await firstProject(bench, await pick(backup));
-    const { document, labels, problems } = await printJob(
-      bench,
-      csv ? await withListFile(project, await pick(csv)) : project,
-    );
+    const { document, labels, problems } = await composing;
     if (html) await writeFile(fromUser(html), document.html);
     await writeFile(fromUser(out), await (await starting).render(document));
     console.log(JSON.stringify({ labels, pages: document.pages, problems }));

@@ -24,7 +24,7 @@ export function createNodeServices(graphics: Graphics, platform: PrintPlatform):
     print: { platform, renderPdf: needsScreen, openDialog: needsScreen },
     share: { open: needsScreen },
     graphics,
-    region: regionOf({ languageTag: "en-US", regionCode: "US", decimalSeparator: "." }),
+    region: regionOf({ languageTag: "en-US", regionCode: "US" }),
     tick: needsScreen,
     now: () => new Date(),
     newId: randomUUID,

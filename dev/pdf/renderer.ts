@@ -14,8 +14,15 @@ const FONT_FACES = FONTS.map(
 );
 const FAMILIES = [...new Set(FONTS.map(({ family }) => family))];
 
-/** Swaps in the stand-in fonts. Nobody sees this page on a screen, so it is only laid out for print. */
-const STAND_IN_STYLE = `<style>${FONT_FACES.join("")}svg{font-family:${FAMILIES.join()}}@media screen{body{display:none}}</style>`;
+/** Swaps in the stand-in fonts. The page stays hidden until they load, or it would be laid out twice. */
+const STAND_IN_STYLE = `<style>${FONT_FACES.join("")}svg{font-family:${FAMILIES.join()}}body{display:none}</style>`;
+
+/** Runs in the page. */
+async function showWithFonts(families: string[]): Promise<void> {
+  const faces = families.flatMap((family) => [`400 1em ${family}`, `700 1em ${family}`]);
+  await Promise.all(faces.map((face) => document.fonts.load(face)));
+  document.body.style.display = "block";
+}
 
 export interface PdfRenderer {
   /** Call it for one document at a time. */
@@ -40,12 +47,7 @@ export async function startPdfRenderer(): Promise<PdfRenderer> {
       body = html.replace("</head>", `${STAND_IN_STYLE}</head>`);
       await page.goto(ORIGIN);
       await page.evaluate(
-        (families) =>
-          Promise.all(
-            families.flatMap((family) =>
-              [400, 700].map((weight) => document.fonts.load(`${weight} 1em ${family}`)),
-            ),
-          ),
+        showWithFonts,
         BEYOND_ROBOTO.test(html) ? FAMILIES : FAMILIES.slice(0, 1),
       );
       return page.pdf({ width: `${widthPt / 72}in`, height: `${heightPt / 72}in` });
