@@ -43,7 +43,7 @@ export function Loading() {
   const colors = useColors();
   return (
     <View style={styles.middle}>
-      <ActivityIndicator aria-label={t("common.loading")} color={colors.muted} />
+      <ActivityIndicator accessibilityLabel={t("common.loading")} color={colors.muted} />
     </View>
   );
 }

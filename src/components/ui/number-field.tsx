@@ -8,6 +8,7 @@ import { formatNumber, parseNumber } from "@/layouts/lengths";
 import type { Unit } from "@/layouts/schema";
 import { IconButton } from "./button";
 import { type FieldProps, TextField } from "./field";
+import { SIGNED_NUMBER_KEYBOARD } from "./keyboard-types";
 
 interface NumberFieldProps extends Omit<FieldProps, "error"> {
   value: number;
@@ -57,7 +58,7 @@ export function NumberField({
 
   const limits = { min: formatNumber(min, decimals), max: formatNumber(max, decimals) };
   const isWrong = typed && !typed.isValid && typed.text.trim() !== "";
-  const keypad = decimals === 0 ? "number-pad" : "decimal-pad";
+  const unsignedKeyboard = decimals === 0 ? "number-pad" : "decimal-pad";
   return (
     <TextField
       {...field}
@@ -69,8 +70,7 @@ export function NumberField({
       }
       onChangeText={type}
       onBlur={() => setDraft(null)}
-      // The number pads on iOS have no minus sign.
-      keyboardType={min < 0 ? "numbers-and-punctuation" : keypad}
+      keyboardType={min < 0 ? SIGNED_NUMBER_KEYBOARD : unsignedKeyboard}
       maxLength={20}
       selectTextOnFocus
       centered

@@ -86,7 +86,8 @@ export function SwitchRow({ title, detail, value, onChange }: SwitchRowProps) {
         <Row title={title} detail={detail} />
       </Pressable>
       <Switch
-        aria-label={title}
+        // Switch does not map aria-label on iOS or Android.
+        accessibilityLabel={title}
         value={value}
         onValueChange={onChange}
         trackColor={{ true: colors.accent, false: colors.outline }}

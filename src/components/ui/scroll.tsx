@@ -60,6 +60,8 @@ export function LongList<Item>(props: FlatListProps<Item>) {
       initialNumToRender={10}
       maxToRenderPerBatch={4}
       windowSize={5}
+      // On Android, clipping a row detaches it and dismisses any Modal that it renders.
+      removeClippedSubviews={false}
       contentContainerStyle={LIST_CONTENT}
       {...props}
     />

@@ -1,14 +1,17 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { Modal, Pressable, useWindowDimensions, View } from "react-native";
+import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
 import { StyleSheet } from "react-native-unistyles";
 import { radius, SHEET_WIDTH, space } from "@/styles/theme";
 import { IconButton } from "./button";
 import { Text } from "./text";
 
 const FILL = { flex: 1 };
+
+/** Below this window height, the header and a field do not both fit above the keyboard. */
+const MIN_WINDOW_HEIGHT_FOR_HEADER = 480;
 
 interface SheetProps {
   title: string;
@@ -25,6 +28,9 @@ interface SheetProps {
 /** A task over the screen. It shows while it is mounted, holds the focus, and closes on Back. */
 export function Sheet({ title, onClose, children, footer, onShown, onceHidden }: SheetProps) {
   const { t } = useTranslation();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const windowHeight = useWindowDimensions().height;
+  const showsHeader = !isKeyboardVisible || windowHeight >= MIN_WINDOW_HEIGHT_FOR_HEADER;
   return (
     <Modal
       aria-label={title}
@@ -41,13 +47,15 @@ export function Sheet({ title, onClose, children, footer, onShown, onceHidden }:
       <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={FILL}>
         <View pointerEvents="none" style={styles.above} />
-        <View style={styles.sheet} onAccessibilityEscape={onClose}>
-          <View style={styles.head}>
-            <Text role="heading" aria-level={2} size="title" strong numberOfLines={2}>
-              {title}
-            </Text>
-            <IconButton label={t("common.close")} icon={X} onPress={onClose} />
-          </View>
+        <View style={styles.sheet(isKeyboardVisible)} onAccessibilityEscape={onClose}>
+          {showsHeader && (
+            <View style={styles.header}>
+              <Text role="heading" aria-level={2} size="title" strong numberOfLines={2}>
+                {title}
+              </Text>
+              <IconButton label={t("common.close")} icon={X} onPress={onClose} />
+            </View>
+          )}
           {children}
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
@@ -66,17 +74,17 @@ const styles = StyleSheet.create(({ colors }, rt) => ({
     backgroundColor: colors.backdrop,
   },
   above: { flexGrow: 1, minHeight: rt.insets.top + space.lg },
-  sheet: {
+  sheet: (isKeyboardVisible: boolean) => ({
     flexShrink: 1,
     alignSelf: "center",
     width: "100%",
     maxWidth: SHEET_WIDTH,
-    paddingBottom: rt.insets.bottom + space.sm,
+    paddingBottom: (isKeyboardVisible ? 0 : rt.insets.bottom) + space.sm,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
-  },
-  head: {
+  }),
+  header: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",

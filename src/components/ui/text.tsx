@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from "react-nat
 import { StyleSheet } from "react-native-unistyles";
 import { type Tone, typeSize } from "@/styles/theme";
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   size?: keyof typeof typeSize;
   tone?: Tone;
   strong?: boolean;

@@ -10,15 +10,16 @@ import {
 import type { PhotoPick, Pickers } from "@/platform/services";
 import { encodePhoto } from "./encode-photo";
 import { hasErrorCode } from "./error-code";
-import { waitToPresent } from "./presenting";
+import { waitForModalTransition } from "./modal-transition";
 
 export const pickers: Pickers = {
   async file() {
-    await waitToPresent();
+    await waitForModalTransition();
     // Android's file providers disagree on the type of a CSV, so the content decides.
     const { assets } = await getDocumentAsync({ type: "*/*", copyToCacheDirectory: true });
     const asset = assets?.[0];
     if (!asset) return null;
+    await waitForModalTransition();
     // Each pick replaces the last, so the cache holds one copy even if none is ever read.
     const copy = new File(Paths.cache, "picked-file");
     await new File(asset.uri).move(copy, { overwrite: true });
@@ -29,7 +30,7 @@ export const pickers: Pickers = {
       const { granted } = await requestCameraPermissionsAsync();
       if (!granted) return { outcome: "denied" };
     }
-    await waitToPresent();
+    await waitForModalTransition();
     const launch = source === "camera" ? launchCameraAsync : launchImageLibraryAsync;
     return launch({ mediaTypes: "images" }).then(pickFromResult).catch(pickFromError);
   },

@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 import type { PrintService } from "@/platform/services";
 import { hasErrorCode } from "./error-code";
 import { createEmptyFile, documentUri } from "./files";
-import { waitToPresent } from "./presenting";
+import { waitForModalTransition } from "./modal-transition";
 
 export const print: PrintService = {
   platform: Platform.OS === "ios" ? "ios" : "android",
@@ -19,12 +19,13 @@ export const print: PrintService = {
     await new File(uri).move(createEmptyFile(path), { overwrite: true });
   },
   async openDialog(path, { landscape }) {
-    await waitToPresent();
+    await waitForModalTransition();
     try {
       await printAsync({
         uri: documentUri(path),
         orientation: landscape ? Orientation.landscape : Orientation.portrait,
       });
+      await waitForModalTransition();
       return "sent";
     } catch (error) {
       if (hasErrorCode(error, "ERR_PRINT_INCOMPLETE")) return "cancelled";

@@ -1,7 +1,7 @@
 import { shareAsync, type SharingOptions } from "expo-sharing";
 import type { SharedType, ShareService } from "@/platform/services";
 import { documentUri } from "./files";
-import { waitToPresent } from "./presenting";
+import { waitForModalTransition } from "./modal-transition";
 
 // iOS goes by the file's extension alone, so the path needs the right one.
 const OPTIONS: Record<SharedType, SharingOptions> = {
@@ -12,7 +12,7 @@ const OPTIONS: Record<SharedType, SharingOptions> = {
 
 export const share: ShareService = {
   async open(path, type) {
-    await waitToPresent();
+    await waitForModalTransition();
     await shareAsync(documentUri(path), OPTIONS[type]);
   },
 };

@@ -4,9 +4,9 @@ import { useWorkbench } from "@/components/hooks/use-workbench";
 import { Button } from "@/components/ui/button";
 import { Segmented } from "@/components/ui/choices";
 import { Fill, Inline } from "@/components/ui/flow";
+import { LiveText } from "@/components/ui/live-text";
 import { Footer, Screen } from "@/components/ui/screen";
 import { Scroll } from "@/components/ui/scroll";
-import { Text } from "@/components/ui/text";
 import type { Checked } from "@/printing/check";
 import { withFillMode } from "@/projects/project-fill";
 import { CheckSummary } from "@/screens/project/check-summary";
@@ -59,9 +59,9 @@ function TotalFooter({ checked }: { checked: Checked | undefined }) {
       {checked && isOver && <CheckSummary checked={checked} />}
       <Inline>
         <Fill>
-          <Text aria-live="polite" numberOfLines={2}>
+          <LiveText numberOfLines={2}>
             {total === undefined ? t("fill.counting") : t("fill.total", { count: total })}
-          </Text>
+          </LiveText>
         </Fill>
         <Button
           look="accent"

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { TextField } from "@/components/ui/field";
 import { Column, Inline } from "@/components/ui/flow";
+import { LiveText } from "@/components/ui/live-text";
 import { NumberField } from "@/components/ui/number-field";
 import { Text } from "@/components/ui/text";
 import { numberingSample } from "@/fill/numbering";
@@ -29,9 +30,9 @@ export function NumberingFill() {
     <>
       <Column gap="sm">
         {first && <LabelPreview label={composer.label(first.values)} />}
-        <Text size="title" centered aria-live="polite">
+        <LiveText size="title" centered>
           {numberingSample(numbering)}
-        </Text>
+        </LiveText>
         <Text size="caption" tone="muted" centered>
           {t("fill.numbering.hint")}
         </Text>

@@ -11,11 +11,11 @@ import { Button, IconButton } from "@/components/ui/button";
 import { EmptyState, Loading } from "@/components/ui/empty-state";
 import { Fill, Inline } from "@/components/ui/flow";
 import { Icon } from "@/components/ui/icon";
+import { LiveText } from "@/components/ui/live-text";
 import { Row } from "@/components/ui/row";
 import { Band, Screen } from "@/components/ui/screen";
 import { LongList } from "@/components/ui/scroll";
 import { SearchField } from "@/components/ui/search-field";
-import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { lineSummary } from "@/fill/entries";
 import { cellsOf } from "@/fill/list-edits";
@@ -57,9 +57,9 @@ function RowChooser({ list }: { list: List }) {
         <SearchField label={t("fill.rows.search")} value={query} onChange={setQuery} />
         <Inline gap="xs">
           <Fill>
-            <Text size="small" tone="muted" aria-live="polite">
+            <LiveText size="small" tone="muted">
               {t("fill.rows.chosen", counts)}
-            </Text>
+            </LiveText>
           </Fill>
           {query.trim() !== "" && (
             <Button

@@ -52,7 +52,7 @@ export function EditorScreen() {
     setPickingIcon(false);
   }
 
-  function pane() {
+  function renderPane() {
     if (isPickingIcon) return <IconSheet onPick={pickIcon} onClose={() => setPickingIcon(false)} />;
     const actions = { onSelect: select, onPickIcon: () => setPickingIcon(true) };
     if (selected)
@@ -63,15 +63,18 @@ export function EditorScreen() {
   return (
     <Screen title={name} actions={<EditorActions />}>
       <View style={[styles.body, width > height && styles.sideBySide]}>
-        <View style={[styles.stage, isPickingIcon && styles.hidden]}>
-          <LabelCanvas
-            composed={composed}
-            selectedId={selected?.element.id ?? null}
-            onSelect={select}
-          />
-          <LabelStepper shown={shown} />
-        </View>
-        <View style={styles.pane}>{pane()}</View>
+        {/* Unmounted, because on iOS a Skia canvas loses its picture under `display: "none"`. */}
+        {!isPickingIcon && (
+          <View style={styles.stage}>
+            <LabelCanvas
+              composed={composed}
+              selectedId={selected?.element.id ?? null}
+              onSelect={select}
+            />
+            <LabelStepper shown={shown} />
+          </View>
+        )}
+        <View style={styles.pane}>{renderPane()}</View>
       </View>
     </Screen>
   );
@@ -81,6 +84,5 @@ const styles = StyleSheet.create(({ colors }) => ({
   body: { flex: 1 },
   sideBySide: { flexDirection: "row" },
   stage: { flex: 4, backgroundColor: colors.stage },
-  hidden: { display: "none" },
   pane: { flex: 5, overflow: "hidden" },
 }));

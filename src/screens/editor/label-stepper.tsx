@@ -7,7 +7,7 @@ import { StyleSheet } from "react-native-unistyles";
 import type { Pace } from "@/base/pace";
 import { useComputed } from "@/components/hooks/use-computed";
 import { Button, IconButton } from "@/components/ui/button";
-import { Text } from "@/components/ui/text";
+import { LiveText } from "@/components/ui/live-text";
 import { type Entries, type Entry, NO_VALUES, type Values } from "@/fill/entries";
 import { type Survey, surveyEntries } from "@/fill/survey";
 import { placeName } from "@/i18n/problem-messages";
@@ -52,9 +52,7 @@ export function LabelStepper({ shown: { row, survey, place, show } }: { shown: S
         disabled={place === 0}
         onPress={() => show(place - 1)}
       />
-      <Text size="small" aria-live="polite">
-        {placeName(row, mode)}
-      </Text>
+      <LiveText size="small">{placeName(row, mode)}</LiveText>
       <IconButton
         label={t("editor.stepper.next")}
         icon={ChevronRight}

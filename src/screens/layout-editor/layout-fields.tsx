@@ -3,6 +3,7 @@ import { MAX_NAME_LENGTH } from "@/base/record-fields";
 import { Segmented } from "@/components/ui/choices";
 import { TextField } from "@/components/ui/field";
 import { Inline } from "@/components/ui/flow";
+import { FRACTION_KEYBOARD } from "@/components/ui/keyboard-types";
 import { Section } from "@/components/ui/section";
 import { Select } from "@/components/ui/select";
 import { Text } from "@/components/ui/text";
@@ -113,8 +114,7 @@ function FigureField({ field, draft, onChange }: DraftProps & { field: LayoutFie
       : undefined;
   }
 
-  // A fraction of an inch needs the space and the slash.
-  const lengthKeypad = unit === "in" ? "numbers-and-punctuation" : "decimal-pad";
+  const lengthKeyboard = unit === "in" ? FRACTION_KEYBOARD : "decimal-pad";
   return (
     <TextField
       half
@@ -122,7 +122,7 @@ function FigureField({ field, draft, onChange }: DraftProps & { field: LayoutFie
       value={fieldText(draft, field)}
       error={error()}
       onChangeText={(text) => onChange(withText(draft, field, text))}
-      keyboardType={isCount(field) ? "number-pad" : lengthKeypad}
+      keyboardType={isCount(field) ? "number-pad" : lengthKeyboard}
       maxLength={20}
       selectTextOnFocus
     />

@@ -9,6 +9,7 @@ import { useSize } from "@/components/hooks/use-size";
 import { useWorkbench } from "@/components/hooks/use-workbench";
 import { Button, IconButton } from "@/components/ui/button";
 import { Column, Fill, Inline } from "@/components/ui/flow";
+import { LiveText } from "@/components/ui/live-text";
 import { Text } from "@/components/ui/text";
 import { photoIdsOf } from "@/design/needs";
 import { clamp } from "@/drawing/geometry";
@@ -43,9 +44,7 @@ export function SheetPreview({ run, isCounted }: { run: Run; isCounted: boolean 
       <View style={styles.summary}>
         <Inline>
           <Fill>
-            <Text aria-live="polite">
-              {isCounted ? t("printing.summary", counts) : t("fill.counting")}
-            </Text>
+            <LiveText>{isCounted ? t("printing.summary", counts) : t("fill.counting")}</LiveText>
           </Fill>
           {hasRoom && (
             <Button
@@ -70,9 +69,7 @@ export function SheetPreview({ run, isCounted }: { run: Run; isCounted: boolean 
             icon={ChevronLeft}
             onPress={() => setPage((page + pages - 1) % pages)}
           />
-          <Text size="small" aria-live="polite">
-            {t("printing.pageOf", { page: page + 1, total: pages })}
-          </Text>
+          <LiveText size="small">{t("printing.pageOf", { page: page + 1, total: pages })}</LiveText>
           <IconButton
             label={t("printing.nextPage")}
             icon={ChevronRight}

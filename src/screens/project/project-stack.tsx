@@ -64,8 +64,9 @@ function ProjectScreens() {
   const layoutId = useProject((project) => project.layoutId);
   const hasLayout = useLibrary(({ layouts }) => findLayout(layouts, layoutId) !== undefined);
   useAppStateChange(flush);
+  // Leave freezeOnBlur off: Unistyles 3.3 keeps dangling pointers to views unmounted while frozen.
   return hasLayout ? (
-    <Stack screenOptions={{ headerShown: false, freezeOnBlur: true }} />
+    <Stack screenOptions={{ headerShown: false }} />
   ) : (
     <ChangeLayoutScreen isMissing />
   );

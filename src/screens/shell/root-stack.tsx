@@ -29,7 +29,8 @@ export function RootStack() {
           />
         </Band>
       )}
-      <Stack screenOptions={{ headerShown: false }} />
+      {/* The full-screen back swipe of iOS 26 would compete with drags on the Editor's canvas. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
     </ThemeProvider>
   );
 }

@@ -1,5 +1,6 @@
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 import { Chip, ChipStrip } from "@/components/ui/choices";
 import { type FieldProps, type InputProps, TextField } from "@/components/ui/field";
 import { Column } from "@/components/ui/flow";
@@ -25,10 +26,16 @@ export function ContentField({ isNew, offer, ...field }: ContentFieldProps) {
   const mode = useProject(({ fill }) => fill.mode);
   const headers = useProject(({ fill }) => fill.list?.headers);
   const [sample] = useState(isNew ? value : null);
+  const inputRef = useRef<TextInput>(null);
   const cursor = useRef<{ start: number; end: number }>(null);
   const names = mode === "list" ? (headers ?? []) : [NUMBER_PLACEHOLDER];
 
-  function insert(name: string) {
+  // iOS applies selectTextOnFocus to the focus() command but not to autoFocus.
+  useEffect(() => {
+    if (isNew) inputRef.current?.focus();
+  }, [isNew]);
+
+  function insertPlaceholder(name: string) {
     const kept = value === sample ? "" : value;
     const { start, end } = cursor.current ?? { start: kept.length, end: kept.length };
     const head = kept.slice(0, start) + braced(name);
@@ -44,7 +51,7 @@ export function ContentField({ isNew, offer, ...field }: ContentFieldProps) {
       <TextField
         {...field}
         maxLength={MAX_TEXT_LENGTH}
-        autoFocus={isNew}
+        ref={inputRef}
         selectTextOnFocus={value === sample}
         onSelectionChange={({ nativeEvent }) => {
           cursor.current = nativeEvent.selection;
@@ -57,7 +64,7 @@ export function ContentField({ isNew, offer, ...field }: ContentFieldProps) {
             key={name}
             label={braced(name)}
             aria-label={t("editor.insertNamed", { name: braced(name) })}
-            onPress={() => insert(name)}
+            onPress={() => insertPlaceholder(name)}
           />
         ))}
       </ChipStrip>
