@@ -21,6 +21,10 @@ export function createBlobFileStore(blobs: Blobs): BlobFileStore {
     return blob;
   }
 
+  async function readBytes(path: string) {
+    return new Uint8Array(await (await readBlob(path)).arrayBuffer());
+  }
+
   async function writeBlob(path: string, blob: Blob): Promise<void> {
     await blobs.set(path, blob);
   }
@@ -36,10 +40,10 @@ export function createBlobFileStore(blobs: Blobs): BlobFileStore {
       const depth = folder.split("/").length + 1;
       return [...new Set((await inside(folder)).map((path) => path.split("/", depth).join("/")))];
     },
-    async read(path, encoding) {
-      const blob = await readBlob(path);
-      return encoding === "utf8" ? blob.text() : toBase64(new Uint8Array(await blob.arrayBuffer()));
-    },
+    readBytes,
+    read: async (path, encoding) =>
+      encoding === "utf8" ? (await readBlob(path)).text() : toBase64(await readBytes(path)),
+    writeBytes: (path, bytes) => writeBlob(path, new Blob([new Uint8Array(bytes)])),
     write: (path, content, encoding) =>
       writeBlob(path, new Blob([encoding === "utf8" ? content : fromBase64(content)])),
     append: async (path, text) => writeBlob(path, new Blob([await readBlob(path), text])),

@@ -5,6 +5,7 @@ import { parseArgs } from "node:util";
 import { Worker } from "node:worker_threads";
 import type { ComposeOrder } from "./node/compose-worker";
 import type { PrintJob } from "./node/print-job";
+import { renderDocument } from "./pdf/render-document";
 
 const USAGE =
   "Usage: npm run -s print -- BACKUP.json --out FILE.pdf [--csv FILE] [--html FILE] [--platform ios|android]";
@@ -39,9 +40,9 @@ async function main(): Promise<void> {
   const started = starting.catch(() => null);
   try {
     const { document, labels, problems } = await composing;
-    if (html) await writeFile(fromUser(html), document.html);
-    await writeFile(fromUser(out), await (await starting).render(document));
-    console.log(JSON.stringify({ labels, pages: document.pages, problems }));
+    if (html) await writeFile(fromUser(html), document.chunks.map((chunk) => chunk.html).join(""));
+    await writeFile(fromUser(out), await renderDocument(document, (await starting).render));
+    console.log(JSON.stringify({ labels, pages: document.pageCount, problems }));
   } finally {
     await (await started)?.close();
   }

@@ -125,3 +125,13 @@ test("a date is that of the moment of printing", async ({ app, page }) => {
   await page.clock.setSystemTime(new Date("2031-03-30T23:30:00Z"));
   expect(await (await app.sharePdf()).words()).toEqual(["2031-04-03"]);
 });
+
+test("a roll job longer than one chunk is shared as one PDF", async ({ app }) => {
+  await app.open(
+    project({ layoutId: "single-54x25", elements: [text("{number}")], fill: numberingFill(1200) }),
+  );
+  await app.tap("Print setup");
+  const pdf = await app.sharePdf();
+  expect(pdf.pages).toBe(1200);
+  expect(await pdf.words(1200)).toEqual(["1200"]);
+});

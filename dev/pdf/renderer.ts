@@ -1,5 +1,5 @@
 import { chromium } from "playwright-core";
-import type { PrintDocument } from "@/printing/document";
+import type { PrintChunk } from "@/printing/document";
 import { FONTS } from "../fonts";
 import { fontPath } from "../node/font-files";
 import { chromiumPath } from "./chromium";
@@ -25,8 +25,8 @@ async function showWithFonts(families: string[]): Promise<void> {
 }
 
 export interface PdfRenderer {
-  /** Call it for one document at a time. */
-  render(page: Omit<PrintDocument, "pages">): Promise<Buffer>;
+  /** Calls must not overlap. */
+  render(chunk: PrintChunk): Promise<Buffer>;
   close(): Promise<void>;
 }
 

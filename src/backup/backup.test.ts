@@ -50,7 +50,7 @@ async function printed(bench) {
     const { project: whole } = (await openProject(bench, id)).store.getState();
     pages.push(
       await printJob(bench, whole).then(
-        ({ document }) => document.html,
+        ({ document }) => document.chunks,
         ({ message }) => message,
       ),
     );

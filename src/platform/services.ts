@@ -1,7 +1,7 @@
 import type { AdSlot } from "@/ads/ad-slot";
 import type { Region } from "@/base/region";
 import type { Graphics } from "@/drawing/graphics";
-import type { PrintDocument, PrintPlatform } from "@/printing/document";
+import type { PrintChunk, PrintPlatform } from "@/printing/document";
 
 /** Everything the app needs from the device. Each entry point builds one and hands it in. */
 export interface Services {
@@ -35,8 +35,10 @@ export interface FileStore {
   /** The paths of the files and folders directly inside `folder`; none if it does not exist. */
   list(folder: string): Promise<string[]>;
   read(path: string, encoding: FileEncoding): Promise<string>;
+  readBytes(path: string): Promise<Uint8Array>;
   /** Makes missing folders. Not atomic: write a fresh path, then point a record at it. */
   write(path: string, content: string, encoding: FileEncoding): Promise<void>;
+  writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** Adds UTF-8 text to the end of an existing file. */
   append(path: string, text: string): Promise<void>;
   /** Removes a file, or a folder with all that is in it. */
@@ -76,8 +78,8 @@ export interface Pickers {
 
 export interface PrintService {
   platform: PrintPlatform;
-  /** Writes the PDF to `path` in the file store. Call it for one document at a time. */
-  renderPdf(document: PrintDocument, path: string): Promise<void>;
+  /** Writes the PDF to `path` in the file store, replacing any file there. Calls must not overlap. */
+  renderPdf(chunk: PrintChunk, path: string): Promise<void>;
   /** Opens the system's dialog. Android cannot tell a cancel, and always answers "sent". */
   openDialog(path: string, options: { landscape: boolean }): Promise<"sent" | "cancelled">;
 }

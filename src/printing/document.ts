@@ -8,13 +8,22 @@ import { MM_PER_POINT, round3 } from "@/drawing/units";
 /** Which WebView makes the PDF. They lay out pages differently. */
 export type PrintPlatform = "ios" | "android";
 
-/** What expo-print is handed. */
-export interface PrintDocument {
+/** Chromium's print time is quadratic in the page count, so longer jobs are rendered in chunks. */
+const MAX_PAGES_PER_CHUNK = 500;
+
+/** The input of one expo-print call. */
+export interface PrintChunk {
   html: string;
   /** The page size in whole points. */
   widthPt: number;
   heightPt: number;
-  pages: number;
+}
+
+export interface PrintDocument {
+  title: string;
+  pageCount: number;
+  /** Self-contained HTML documents, in page order. */
+  chunks: PrintChunk[];
 }
 
 export interface Pages {
@@ -48,9 +57,9 @@ export async function buildDocument(
   const transform = pages.correction && correctionMatrix(pages.correction);
   const painter = createSvgPainter();
 
-  const drawn: string[] = [];
+  const pageMarkup: string[] = [];
   for (let page = 0; page < pages.count; page++) {
-    drawn.push(painter.paint([{ kind: "group", transform, marks: pages.marksOf(page) }]));
+    pageMarkup.push(painter.paint([{ kind: "group", transform, marks: pages.marksOf(page) }]));
     if (pace.due()) await pace.rest(page / pages.count);
   }
   const photoUris = new Map<string, string>();
@@ -59,15 +68,19 @@ export async function buildDocument(
   const style =
     `@page{margin:0}html,body{margin:0;width:${block.width}px}` +
     `div,svg{display:block;overflow:hidden;width:${block.width}px;height:${block.height}px}` +
-    `div+div{break-before:page}` +
+    `div~div{break-before:page}` +
     `svg{${SYSTEM_TYPE[platform]}}text{white-space:pre}`;
-  const open = `<div><svg viewBox="0 0 ${round3(block.width * block.mmPerPx)} ${round3(block.height * block.mmPerPx)}">`;
-  const close = "</svg></div>";
-  const html =
+  const pageStart = `<div><svg viewBox="0 0 ${round3(block.width * block.mmPerPx)} ${round3(block.height * block.mmPerPx)}">`;
+  const pageEnd = "</svg></div>";
+  const prefix =
     `<!DOCTYPE html><html><head><meta charset="utf-8"><title>${escapeText(pages.title)}</title>` +
-    `<style>${style}</style></head><body>${open}<defs>${painter.definitions(photoUris)}</defs>` +
-    `${drawn.join(close + open)}${close}</body></html>`;
-  return { html, widthPt, heightPt, pages: pages.count };
+    `<style>${style}</style></head><body>${pageStart}<defs>${painter.definitions(photoUris)}</defs>`;
+  const chunks: PrintChunk[] = [];
+  for (let start = 0; start < pages.count; start += MAX_PAGES_PER_CHUNK) {
+    const body = pageMarkup.slice(start, start + MAX_PAGES_PER_CHUNK).join(pageEnd + pageStart);
+    chunks.push({ html: `${prefix}${body}${pageEnd}</body></html>`, widthPt, heightPt });
+  }
+  return { title: pages.title, pageCount: pages.count, chunks };
 }
 
 /**

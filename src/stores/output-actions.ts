@@ -5,7 +5,12 @@ import { photoIdsOf } from "@/design/needs";
 import { renderPng } from "@/drawing/skia-painter";
 import { pageSize } from "@/layouts/paper";
 import { type Checked, checkLabels } from "@/printing/check";
-import { buildDocument, type Pages, type PrintDocument } from "@/printing/document";
+import {
+  buildDocument,
+  type Pages,
+  type PrintChunk,
+  type PrintDocument,
+} from "@/printing/document";
 import { createImposer, pageCount, type Run } from "@/printing/impose";
 import { contentOf, type Sheets } from "@/printing/job";
 import { imagePixels, labelDrawing, withResolution } from "@/printing/label-image";
@@ -14,9 +19,8 @@ import { outboxPath } from "@/storage/outbox";
 import { photoDataUri } from "@/storage/photo-files";
 import { sceneOf, type Workbench } from "./workbench";
 
-/** A renderer that has died never answers. This allows for a slow phone, and more for each page. */
-const RENDER_TIMEOUT_MS = 180_000;
-const RENDER_TIMEOUT_PER_PAGE_MS = 100;
+/** Per chunk. expo-print never settles its promise if the WebView's renderer process dies. */
+const RENDER_TIMEOUT_MS = 240_000;
 
 export class OutputFailed extends Error {
   constructor(readonly reason: "timed-out" | "photo") {
@@ -63,26 +67,38 @@ export function documentOf(
   return buildDocument(pages, { platform: services.print.platform, photoUri, pace });
 }
 
-async function makePdf(bench: Workbench, pages: Pages, pace: Pace): Promise<string> {
-  const { services } = bench;
-  const built = await documentOf(bench, pages, stageOf(pace, 0, 0.5));
+/** Writes the PDF of `pages` to a new file and returns its path. */
+async function createPdf(workbench: Workbench, pages: Pages, pace: Pace): Promise<string> {
+  const { services } = workbench;
+  const document = await documentOf(workbench, pages, stageOf(pace, 0, 0.4));
   const path = outboxPath(services, pages.title, "pdf");
-  await bench.renderQueue(async () => {
-    await pace.rest(0.5);
-    await within(
-      RENDER_TIMEOUT_MS + pages.count * RENDER_TIMEOUT_PER_PAGE_MS,
-      services.print.renderPdf(built, path),
-    );
+
+  function renderToFile(chunk: PrintChunk): Promise<void> {
+    return rejectOnTimeout(services.print.renderPdf(chunk, path), RENDER_TIMEOUT_MS);
+  }
+
+  async function renderToBytes(chunk: PrintChunk): Promise<Uint8Array> {
+    await renderToFile(chunk);
+    return services.files.readBytes(path);
+  }
+
+  await workbench.renderQueue(async () => {
+    await pace.rest(0.4);
+    if (document.chunks.length === 1) return renderToFile(document.chunks[0]!);
+    // Imported on demand, to keep pdf-lib out of start-up.
+    const { renderAndMergeChunks } = await import("@/printing/merge-chunks");
+    const merged = await renderAndMergeChunks(document, renderToBytes, stageOf(pace, 0.4, 0.95));
+    return services.files.writeBytes(path, merged);
   });
   await pace.rest(1);
-  bench.ads.steppingOut();
+  workbench.ads.steppingOut();
   return path;
 }
 
-function within(ms: number, work: Promise<void>): Promise<void> {
+function rejectOnTimeout(promise: Promise<void>, timeoutMs: number): Promise<void> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new OutputFailed("timed-out")), ms);
-    work.finally(() => clearTimeout(timer)).then(resolve, reject);
+    const timer = setTimeout(() => reject(new OutputFailed("timed-out")), timeoutMs);
+    promise.finally(() => clearTimeout(timer)).then(resolve, reject);
   });
 }
 
@@ -92,12 +108,12 @@ export async function printPages(
   pages: Pages,
   pace: Pace,
 ): Promise<"sent" | "cancelled"> {
-  const path = await makePdf(bench, pages, pace);
+  const path = await createPdf(bench, pages, pace);
   return bench.services.print.openDialog(path, { landscape: pages.size.width > pages.size.height });
 }
 
 export async function sharePages(bench: Workbench, pages: Pages, pace: Pace): Promise<void> {
-  await bench.services.share.open(await makePdf(bench, pages, pace), "pdf");
+  await bench.services.share.open(await createPdf(bench, pages, pace), "pdf");
 }
 
 export async function shareLabelImage(

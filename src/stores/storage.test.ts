@@ -197,6 +197,6 @@ test("a renderer that never answers times out, and the next PDF waits for that",
   await vi.advanceTimersByTimeAsync(1000);
   expect(device.recorder.calls.filter((call) => call === "render")).toHaveLength(1);
   device.recorder.behaviours.render = "work";
-  await vi.advanceTimersByTimeAsync(200_000);
+  await vi.advanceTimersByTimeAsync(250_000);
   expect(await outcomes).toMatchObject([{ reason: { reason: "timed-out" } }, { value: "sent" }]);
 });

@@ -13,8 +13,7 @@ export function withRecording(services: Services, recorder: Recorder): Services 
     },
     print: {
       ...print,
-      renderPdf: (document, path) =>
-        play(recorder, "render").then(() => print.renderPdf(document, path)),
+      renderPdf: (chunk, path) => play(recorder, "render").then(() => print.renderPdf(chunk, path)),
       openDialog: async () => ((await play(recorder, "print")) ? "sent" : "cancelled"),
     },
     share: {

@@ -5,6 +5,7 @@ import { openWorkbench } from "@/stores/workbench";
 import { loadNodeGraphics } from "../../dev/node/graphics";
 import { firstProject, printJob } from "../../dev/node/print-job";
 import { createNodeServices } from "../../dev/node/services";
+import { renderDocument } from "../../dev/pdf/render-document";
 import { startPdfRenderer } from "../../dev/pdf/renderer";
 import { backup, pickedFile } from "../builders";
 import { readPdf } from "../read-pdf";
@@ -26,11 +27,12 @@ export async function print(
     bench,
     await firstProject(bench, pickedFile(backup({ ...parts, projects: [project] }))),
   );
-  const bytes = await render(job.document);
+  const bytes = await renderDocument(job.document, render);
   return { ...job, bench, bytes, pdf: await readPdf(bytes) };
 }
 
 export async function printMarks(size, marks, correction?) {
   const pages = { title: "Test", size, count: 1, marksOf: () => marks, correction };
-  return readPdf(await renderer.render(await documentOf(await emptyApp(), pages, createPace())));
+  const document = await documentOf(await emptyApp(), pages, createPace());
+  return readPdf(await renderDocument(document, renderer.render));
 }

@@ -56,3 +56,11 @@ test("WebKit prints a later page's text, code and photo where Chromium does", as
     expect(Math.hypot(one.x - other.x, one.y - other.y)).toBeLessThan(0.3);
   }
 });
+
+test("chunks rendered by WebKit merge into one PDF in page order", async () => {
+  const { pdf } = await printOnWebKit(
+    project({ layoutId: "single-62x29", elements: [text("{number}")], fill: numberingFill(502) }),
+  );
+  expect(pdf.pages).toBe(502);
+  expect([await pdf.words(500), await pdf.words(501)]).toEqual([["500"], ["501"]]);
+});

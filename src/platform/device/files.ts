@@ -23,8 +23,14 @@ export const files: FileStore = {
     const file = new File(documentUri(path));
     return encoding === "base64" ? file.base64() : file.text();
   },
+  async readBytes(path) {
+    return new File(documentUri(path)).bytes();
+  },
   async write(path, content, encoding) {
     createEmptyFile(path).write(content, { encoding });
+  },
+  async writeBytes(path, bytes) {
+    createEmptyFile(path).write(bytes);
   },
   async append(path, text) {
     new File(documentUri(path)).write(text, { append: true });
