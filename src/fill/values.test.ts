@@ -22,6 +22,11 @@ test.each([
   ["1,000", "ambiguous"],
   ["1.250", "ambiguous"],
   ["two", "not-a-number"],
+  ["１２", 12],
+  ["2²", "not-a-number"],
+  ["2E+00", 2],
+  ["1,20E+01", 12],
+  ["1.25E+01", "not-a-number"],
   ["1e3", "not-a-number"],
 ])("the quantity %j is %j", (cell, expected) => {
   expect(parseQuantity(cell)).toBe(expected);
