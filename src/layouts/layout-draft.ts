@@ -35,6 +35,8 @@ export interface LayoutDraft {
   page: PageKey | "roll";
   /** What the user typed, for the fields that they have touched. */
   typed: Partial<Record<LayoutField, string>>;
+  /** The layout before `page` became "roll". Its grid is restored on switching back. */
+  sheetLayout?: Layout;
 }
 
 export function draftOf(layout: Layout): LayoutDraft {
@@ -104,20 +106,28 @@ export function withUnit(draft: LayoutDraft, unit: Unit): LayoutDraft {
 }
 
 export function withPage(draft: LayoutDraft, page: LayoutDraft["page"]): LayoutDraft {
-  const { labelWmm, labelHmm, radiusMm } = draft.typed;
-  if (page === "roll")
-    return { page, layout: asRoll(draft.layout), typed: { labelWmm, labelHmm, radiusMm } };
-  if (page === "custom") return { ...draft, page };
+  if (page === "roll") {
+    const { labelWmm, labelHmm, radiusMm } = draft.typed;
+    const typed = { labelWmm, labelHmm, radiusMm };
+    return { page, layout: asRoll(draft.layout), typed, sheetLayout: draft.layout };
+  }
+  const layout = restoreSheetGrid(draft);
+  if (page === "custom") return { page, layout, typed: draft.typed };
   const { width, height } = PAPERS[page];
   return {
     page,
-    layout: { ...draft.layout, pageWmm: width, pageHmm: height },
+    layout: { ...layout, pageWmm: width, pageHmm: height },
     typed: { ...draft.typed, pageWmm: undefined, pageHmm: undefined },
   };
 }
 
+function restoreSheetGrid({ layout, sheetLayout }: LayoutDraft): Layout {
+  const { name, unit, labelWmm, labelHmm, shape, radiusMm } = layout;
+  return sheetLayout ? { ...sheetLayout, name, unit, labelWmm, labelHmm, shape, radiusMm } : layout;
+}
+
 export function checkDraft(draft: LayoutDraft): { excess: Excess[]; canSave: boolean } {
   const isReadable = !FIELDS.some((field) => fieldFault(draft, field));
-  const excess = excessOf(draft.layout);
+  const excess = isReadable ? excessOf(draft.layout) : [];
   return { excess, canSave: isReadable && excess.length === 0 };
 }

@@ -1,15 +1,12 @@
 import { fold } from "@/base/fold";
-import { MM_PER_INCH } from "@/drawing/units";
 import { cellCount } from "./cells";
-import { parseLength } from "./lengths";
 import { pageKeyOf, pageSize } from "./paper";
 import type { Layout } from "./schema";
+import { searchBySize } from "./size-search";
 import type { ProductCode, Stock } from "./stock";
 
-/** Boxes round sizes to the millimetre, or to a sixteenth of an inch. */
-const SIZE_TOLERANCE_MM = MM_PER_INCH / 32 + 0.25;
-const SIZE =
-  /^([\d.,¼-¾⅐-⅞][^a-z×*"”″]*)(?:mm|cm|in|["”″])?\s*(?:[x×*]|by)([^a-z"”″]+)(mm|cm|in|["”″])?(?:ch|ches)?$/;
+/** A product code without its leading zeros or pack-size suffix: "l7160" in "l7160-100". */
+const CODE_TOKEN = /\b0*([a-z]{0,2}\d{4,7})(?![\d.,]\d)/g;
 const FILLER = new Set(["label", "labels", "sheet", "sheets", "per", "us"]);
 
 export interface LayoutMatch {
@@ -21,34 +18,42 @@ export interface LayoutMatch {
 /** Finds layouts by product code, label size, name, paper or count, best match first. */
 export function searchLayouts(stock: readonly Stock[], query: string): LayoutMatch[] {
   const text = fold(query);
-  const sizes = sizesIn(text);
-  const words = text
-    .split(/\s+/)
-    .map(compact)
-    .filter((word) => word !== "" && !FILLER.has(word));
-  return stock
-    .flatMap((item) => (sizes.length > 0 ? matchSize(item, sizes) : matchWords(item, words)))
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ layout, code }) => ({ layout, code }));
+  const layouts = stock.map(({ layout }) => layout);
+  const sizeMatches = searchBySize(layouts, text).map((layout) => ({ layout }));
+  // Without this guard, "2 1/2" would match every code that contains "212".
+  const isLength = /\d[.,/]\d/.test(text) && !/[a-z]/.test(text);
+  const wordMatches = isLength ? [] : searchByWords(stock, splitWords(text));
+  const matches = [
+    ...(wordMatches.length > 0 ? wordMatches : searchByCodeTokens(stock, text)),
+    ...sizeMatches,
+  ];
+  return matches.filter(
+    (match, index) => matches.findIndex(({ layout }) => layout === match.layout) === index,
+  );
 }
 
 type Ranked = LayoutMatch & { rank: number };
 
-/** "4x6" may be inches or millimetres, so it gives both. */
-function sizesIn(text: string): [number, number][] {
-  const [, first = "", second = "", unit = ""] = SIZE.exec(text) ?? [];
-  return (["mm", "in"] as const).flatMap((assumed): [number, number][] => {
-    const [a, b] = [parseLength(first + unit, assumed), parseLength(second + unit, assumed)];
-    return a === null || b === null ? [] : [[Math.max(a, b), Math.min(a, b)]];
-  });
+function splitWords(text: string): string[] {
+  return text
+    .split(/\s+/)
+    .map(compact)
+    .filter((word) => word !== "" && !FILLER.has(word));
 }
 
-function matchSize({ layout }: Stock, sizes: [number, number][]): Ranked[] {
-  const sides = [layout.labelWmm, layout.labelHmm];
-  const misses = sizes.map(([long, short]) =>
-    Math.max(Math.abs(long - Math.max(...sides)), Math.abs(short - Math.min(...sides))),
+function searchByWords(stock: readonly Stock[], words: string[]): Ranked[] {
+  return stock.flatMap((item) => matchWords(item, words)).sort((a, b) => a.rank - b.rank);
+}
+
+/** Finds whole codes amid other packaging text. A brand named in `text` still has to match. */
+function searchByCodeTokens(stock: readonly Stock[], text: string): Ranked[] {
+  const brands = new Set(
+    stock.flatMap(({ codes }) => codes.map(({ brand }) => brand.toLowerCase())),
   );
-  return Math.min(...misses) <= SIZE_TOLERANCE_MM ? [{ layout, rank: 0 }] : [];
+  const brandWords = splitWords(text).filter((word) => brands.has(word));
+  return [...text.matchAll(CODE_TOKEN)]
+    .flatMap(([, code = ""]) => searchByWords(stock, [...brandWords, code]))
+    .filter(({ rank }) => rank <= 1);
 }
 
 function compact(text: string): string {

@@ -48,8 +48,25 @@ describe("the catalogue", () => {
     ["4x6", "single-4x6"],
     ["4 by 6 inches", "single-4x6"],
     ["a4 65", "a4-65"],
+    ["L7160-100", "a4-21"],
+    ["Avery Template 5160 Easy Peel", "letter-30"],
+    ["05160", "letter-30"],
+    ["5160/8160", "letter-30"],
+    ["HERMA Nr. 4677", "a4-21"],
+    ["L7160 63.5 x 38.1", "a4-21"],
+    ["address labels 1 x 2 5/8 in", "letter-30"],
   ])("%j finds %s first", (query, id) => {
     expect(idsFor(query)[0]).toBe(id);
+  });
+
+  test.each([
+    ["70 x 36", { labelWmm: 70, labelHmm: 36 }],
+    ["40 mm round", { labelWmm: 40, shape: "round" }],
+    ["Ø 40", { labelWmm: 40, shape: "round" }],
+    ['1.5" round', { labelWmm: 38.1, shape: "round" }],
+    ["2 1/2", { labelWmm: 63.5, shape: "round" }],
+  ])("%j finds the closest size first", (query, expected) => {
+    expect(searchLayouts(STOCK, query)[0].layout).toMatchObject(expected);
   });
 
   test("keeps brands apart", () => {
@@ -131,6 +148,11 @@ describe("a custom layout", () => {
     const there = withUnit(typed({ labelWmm: "60.123" }), "in");
     expect(fieldText(there, "labelWmm")).toBe("2.367");
     expect(withUnit(there, "mm").layout.labelWmm).toBe(60.123);
+  });
+
+  test("keeps its grid when the page is switched to a roll and back", () => {
+    const draft = draftOf(customLayout());
+    expect(withPage(withPage(draft, "roll"), "a4").layout).toEqual(draft.layout);
   });
 
   test("for a roll has the label for its page", () => {
