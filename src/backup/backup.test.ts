@@ -50,7 +50,7 @@ async function printed(bench) {
     const { project: whole } = (await openProject(bench, id)).store.getState();
     pages.push(
       await printJob(bench, whole).then(
-        ({ document }) => document.chunks,
+        ({ document }) => document.chunks.map((chunk) => chunk.html).join(""),
         ({ message }) => message,
       ),
     );
@@ -310,4 +310,18 @@ test("500 projects, 50 photos and five 2 MB lists fit Android's limits through a
     held.get("photo photo-49").base64,
   ]).toEqual([550, 40_000, photos[49].base64]);
   expect((await second.device.backUp(second.bench)) === file).toBe(true);
+});
+
+test("a project that a restore moves to Trash survives the next start", async () => {
+  const { device, bench } = await deviceWith(backup({ projects: [project()] }));
+  const deletedAt = "2027-01-08T09:00:00.000Z";
+  device.now = new Date("2027-03-01T09:00:00.000Z");
+  await device.restore(bench, backup({ projects: [project({ deletedAt, updatedAt: deletedAt })] }));
+  const { projects } = (await device.launch()).library.store.getState();
+  expect(projects.get("project").deletedAt).toBe(device.now.toISOString());
+});
+
+test("the only printer restored to a new phone becomes the default", async () => {
+  const { bench } = await deviceWith(FULL);
+  expect(bench.library.preferences().lastPrinterId).toBe("printer");
 });

@@ -1,3 +1,4 @@
+import type { Project } from "@/projects/schema";
 import type { Records } from "@/storage/records";
 import { type Backup, BACKUP_KINDS, type BackupKind } from "./format";
 
@@ -35,4 +36,25 @@ export function countChanges(backup: Backup, records: Records): ChangeCounts {
     for (const item of backup[kind]) counts[changeOf(item, records[kind])]++;
     return counts;
   });
+}
+
+export function isMovedToTrash(incoming: Project, { projects }: Records): boolean {
+  const isListedLocally = projects.get(incoming.id)?.deletedAt === null;
+  return (
+    isListedLocally && incoming.deletedAt !== null && changeOf(incoming, projects) === "updated"
+  );
+}
+
+export function isKeptInTrash(incoming: Project, { projects }: Records): boolean {
+  const isTrashedLocally = Boolean(projects.get(incoming.id)?.deletedAt);
+  return (
+    isTrashedLocally && incoming.deletedAt === null && changeOf(incoming, projects) === "unchanged"
+  );
+}
+
+/** An old `deletedAt` would get a project that the restore moves to Trash purged at the next start. */
+export function restartTrashPeriod(incoming: Project, records: Records, now: Date): Project {
+  return isMovedToTrash(incoming, records)
+    ? { ...incoming, deletedAt: now.toISOString() }
+    : incoming;
 }

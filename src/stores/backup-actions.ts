@@ -1,5 +1,12 @@
 import { type Backup, pictureType } from "@/backup/format";
-import { arrivals, type ChangeCounts, countChanges } from "@/backup/merge";
+import {
+  arrivals,
+  type ChangeCounts,
+  countChanges,
+  isKeptInTrash,
+  isMovedToTrash,
+  restartTrashPeriod,
+} from "@/backup/merge";
 import { readBackup } from "@/backup/read-backup";
 import { writeBackup } from "@/backup/write-backup";
 import type { Pace } from "@/base/pace";
@@ -38,6 +45,10 @@ export async function shareBackup(
 export interface RestorePreview {
   backup: Backup;
   counts: ChangeCounts;
+  /** Projects that are listed on this phone and that the restore would move to Trash. */
+  movedToTrashCount: number;
+  /** Projects that are listed in the backup and would stay in this phone's Trash. */
+  keptInTrashCount: number;
 }
 
 /** Changes nothing. Null if the user picks no file. */
@@ -46,7 +57,13 @@ export async function pickBackup(bench: Workbench, pace: Pace): Promise<RestoreP
   const file = await bench.services.pickers.file();
   if (!file) return null;
   const backup = await readBackup(file, pace);
-  return { backup, counts: countChanges(backup, await presentRecords(bench)) };
+  const records = await presentRecords(bench);
+  return {
+    backup,
+    counts: countChanges(backup, records),
+    movedToTrashCount: backup.projects.filter((project) => isMovedToTrash(project, records)).length,
+    keptInTrashCount: backup.projects.filter((project) => isKeptInTrash(project, records)).length,
+  };
 }
 
 /** A failure or a cancel among the photos changes nothing. */
@@ -65,13 +82,19 @@ export async function restoreBackup(bench: Workbench, backup: Backup, pace: Pace
       );
     }
     const present = await presentRecords(bench);
+    // On a new phone, new projects should start with a restored printer and its calibration.
+    if (present.printers.size === 0 && backup.printers.length === 1) {
+      library.prefer({ lastPrinterId: backup.printers[0]!.id });
+    }
     library.put("photos", photos);
     library.put("layouts", arrivals(backup.layouts, present.layouts));
     library.put("printers", arrivals(backup.printers, present.printers));
     library.put("calibrations", arrivals(backup.calibrations, present.calibrations));
     library.put(
       "projects",
-      arrivals(backup.projects, present.projects).map((project) => library.pack(project)),
+      arrivals(backup.projects, present.projects).map((project) =>
+        library.pack(restartTrashPeriod(project, present, services.now())),
+      ),
     );
   });
   await library.save();

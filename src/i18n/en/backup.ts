@@ -22,6 +22,14 @@ export const backup = {
     madeAt: "Made: {{when}}",
     confirm: "Restore",
     nothingNew: "This phone already has everything in this backup.",
+    movedToTrash_one:
+      "{{count}} project on this phone was deleted later in the backup, and moves to Trash.",
+    movedToTrash_other:
+      "{{count}} projects on this phone were deleted later in the backup, and move to Trash.",
+    keptInTrash_one:
+      "{{count}} project from this backup is in this phone's Trash. Restore it there.",
+    keptInTrash_other:
+      "{{count}} projects from this backup are in this phone's Trash. Restore them there.",
     done: "The backup is restored.",
     notSaved: "The backup is open but not all of it is saved yet. Keep the file.",
     changes: {

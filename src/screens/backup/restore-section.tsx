@@ -71,7 +71,8 @@ interface PreviewSheetProps {
   onClose(): void;
 }
 
-function PreviewSheet({ preview: { backup, counts }, onConfirm, onClose }: PreviewSheetProps) {
+function PreviewSheet({ preview, onConfirm, onClose }: PreviewSheetProps) {
+  const { backup, counts, movedToTrashCount, keptInTrashCount } = preview;
   const { t } = useTranslation();
   const { services } = useWorkbench();
   const bringsNothing = counts.every(({ added, updated }) => added + updated === 0);
@@ -94,6 +95,18 @@ function PreviewSheet({ preview: { backup, counts }, onConfirm, onClose }: Previ
           {t("backup.restore.madeAt", { when: whenText(backup.exportedAt, services) })}
         </Text>
         {bringsNothing && <Notice status="success" body={t("backup.restore.nothingNew")} />}
+        {movedToTrashCount > 0 && (
+          <Notice
+            status="warning"
+            body={t("backup.restore.movedToTrash", { count: movedToTrashCount })}
+          />
+        )}
+        {keptInTrashCount > 0 && (
+          <Notice
+            status="accent"
+            body={t("backup.restore.keptInTrash", { count: keptInTrashCount })}
+          />
+        )}
         <Card>
           {counts.map((count) => (
             <Row
