@@ -48,18 +48,19 @@ export function deletePrinter({ library }: Workbench, printerId: string): void {
   library.remove("printers", [printerId]);
 }
 
-/** Replaces the printer's correction for this page. */
+/** Replaces the printer's correction for `page` and returns the calibration's id. */
 export function saveCorrection(
   bench: Workbench,
   printerId: string,
   page: Size,
   correction: Correction,
-): void {
+): string {
   const { library, services } = bench;
   const old = findCalibration(library.store.getState().calibrations.values(), printerId, page);
   const id = old && calibratedPage(old) ? old.id : services.newId();
   const updatedAt = old?.updatedAt ?? services.now().toISOString();
   saveCalibration(bench, { ...correction, ...pageFields(page), id, printerId, updatedAt });
+  return id;
 }
 
 export function saveCalibration(bench: Workbench, calibration: Calibration): void {

@@ -27,7 +27,10 @@ export const printers = {
       "A is the length of the horizontal ruler and B of the vertical one. C is from the paper's left edge to the centre of the cross, and D from its top edge.",
     check: "Check your measurement",
     nominal: "{{value}} on a true printer",
-    waiting: "The correction shows here once all four are entered.",
+    waiting:
+      "The correction shows here once all four are entered. It replaces any earlier one for this page, with its fine-tuning.",
+    scaledTitle: "Was the page scaled?",
+    saveAnyway: "Save anyway",
     scaled:
       "The print is more than 2% off size, which usually means 'Fit to page' is on. Check that scaling is 100% / actual size and print again. If it can't be changed, save this correction.",
     tooSmall:

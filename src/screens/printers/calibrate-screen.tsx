@@ -11,6 +11,7 @@ import type { Printer } from "@/calibration/schema";
 import { calibrationPage, holdsRulers } from "@/calibration/test-pages";
 import { useLibrary, useWorkbench } from "@/components/hooks/use-workbench";
 import { Button } from "@/components/ui/button";
+import { ConfirmSheet } from "@/components/ui/dialogs";
 import { useLeaveGuard } from "@/components/ui/leave-guard";
 import { Notice } from "@/components/ui/notice";
 import { Footer, Screen } from "@/components/ui/screen";
@@ -51,6 +52,7 @@ function Steps({ printer, firstPage }: { printer: Printer; firstPage: Size }) {
   const bench = useWorkbench();
   const [page, setPage] = useState(firstPage);
   const [typed, setTyped] = useState(NOTHING_TYPED);
+  const [isConfirmingScale, setConfirmingScale] = useState(false);
   const guard = useLeaveGuard(Object.values(typed).some(Boolean));
   const options = useKnownLayouts()
     .map((layout) => ({ value: pageSize(layout), label: paperName(pageSize(layout), layout.unit) }))
@@ -60,11 +62,16 @@ function Steps({ printer, firstPage }: { printer: Printer; firstPage: Size }) {
   const chosen = options.find(({ value }) => isSamePage(value, page));
   const correction = holdsRulers(page) ? readCorrection(typed) : NO_CORRECTION;
 
-  function save() {
+  function saveAndClose() {
     if (!correction) return;
-    saveCorrection(bench, printer.id, page, correction);
+    const calibrationId = saveCorrection(bench, printer.id, page, correction);
     guard.release();
-    router.dismissTo({ pathname: "/printer/[id]", params: { id: printer.id } });
+    router.dismissTo({ pathname: "/printer/[id]", params: { id: printer.id, calibrationId } });
+  }
+
+  function handleSave() {
+    if (correction && suggestsPageScaling(correction)) setConfirmingScale(true);
+    else saveAndClose();
   }
 
   const title = t("printers.page.title");
@@ -110,9 +117,6 @@ function Steps({ printer, firstPage }: { printer: Printer; firstPage: Size }) {
                   {t("printers.steps.waiting")}
                 </Text>
               )}
-              {correction && suggestsPageScaling(correction) && (
-                <Notice status="warning" body={t("printers.steps.scaled")} />
-              )}
             </Section>
           </>
         ) : (
@@ -120,8 +124,22 @@ function Steps({ printer, firstPage }: { printer: Printer; firstPage: Size }) {
         )}
       </Scroll>
       <Footer>
-        <Button look="accent" label={t("common.save")} disabled={!correction} onPress={save} />
+        <Button
+          look="accent"
+          label={t("common.save")}
+          disabled={!correction}
+          onPress={handleSave}
+        />
       </Footer>
+      {isConfirmingScale && (
+        <ConfirmSheet
+          title={t("printers.steps.scaledTitle")}
+          body={t("printers.steps.scaled")}
+          confirmLabel={t("printers.steps.saveAnyway")}
+          onConfirm={saveAndClose}
+          onClose={() => setConfirmingScale(false)}
+        />
+      )}
       {guard.question}
     </Screen>
   );

@@ -11,14 +11,17 @@ import { calibrationsOf } from "@/stores/printer-actions";
 import { goCalibrate } from "./add-printer";
 import { CalibrationCard } from "./calibration-card";
 
+/** The route parameter `calibrationId` names the calibration to show first. */
 export function PrinterScreen() {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, calibrationId } = useLocalSearchParams<{ id: string; calibrationId?: string }>();
   const printer = useLibrary(({ printers }) => printers.get(id));
   const calibrations = useLibrary((state) => state.calibrations);
   if (!printer) return <NotFoundScreen />;
 
-  const own = calibrationsOf({ calibrations }, id);
+  const own = calibrationsOf({ calibrations }, id).sort(
+    (a, b) => Number(b.id === calibrationId) - Number(a.id === calibrationId),
+  );
   const calibrate = (
     <Button
       look={own.length === 0 ? "accent" : "plain"}
