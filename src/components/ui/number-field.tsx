@@ -21,7 +21,20 @@ interface NumberFieldProps extends Omit<FieldProps, "error"> {
   onChange(value: number): void;
 }
 
-/** Passes on each valid number as it is typed. What is not valid shows its error until the field is left. */
+/** Text that is being typed. It is discarded when `value` changes from outside. */
+interface Draft {
+  text: string;
+  isValid: boolean;
+  /** The value before typing began. */
+  initialValue: number;
+  /** The parsed text, or `initialValue` while the text is invalid. */
+  emittedValue: number;
+}
+
+/**
+ * Emits each valid number as it is typed. Invalid text shows an error and emits the initial value,
+ * so that the first digits of a rejected number are not kept.
+ */
 export function NumberField({
   value,
   min,
@@ -32,12 +45,11 @@ export function NumberField({
   ...field
 }: NumberFieldProps) {
   const { t } = useTranslation();
-  // `over` is the value that the text was typed over, or became. Any other value replaces the text.
-  const [draft, setDraft] = useState<{ text: string; over: number; isValid: boolean } | null>(null);
-  const typed = draft && Math.abs(draft.over - value) < 1e-6 ? draft : null;
+  const [draft, setDraft] = useState<Draft | null>(null);
+  const typed = draft && Math.abs(draft.emittedValue - value) < 1e-6 ? draft : null;
   const { label } = field;
 
-  function type(text: string) {
+  function handleTextChange(text: string) {
     // In a count, 1,000 and 1.000 can only be a thousand.
     const number = parseNumber(decimals === 0 ? text.replace(/[., ](?=\d{3}\b)/g, "") : text);
     const slack = decimals === 0 ? 0 : 10 ** -decimals;
@@ -46,9 +58,10 @@ export function NumberField({
       number >= min - slack &&
       number <= max + slack &&
       (decimals > 0 || Number.isInteger(number));
-    const over = isValid ? clamp(number, min, max) : value;
-    setDraft({ text, over, isValid });
-    if (over !== value) onChange(over);
+    const initialValue = typed?.initialValue ?? value;
+    const emittedValue = isValid ? clamp(number, min, max) : initialValue;
+    setDraft({ text, isValid, initialValue, emittedValue });
+    if (emittedValue !== value) onChange(emittedValue);
   }
 
   function nudge(by: number) {
@@ -68,7 +81,7 @@ export function NumberField({
           ? t(decimals === 0 ? "common.enterWholeNumber" : "common.enterNumber", limits)
           : undefined
       }
-      onChangeText={type}
+      onChangeText={handleTextChange}
       onBlur={() => setDraft(null)}
       keyboardType={min < 0 ? SIGNED_NUMBER_KEYBOARD : unsignedKeyboard}
       maxLength={20}
