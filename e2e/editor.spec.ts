@@ -153,3 +153,11 @@ test("a change of layout rescales the design, and undo brings both back", async 
   await app.tap("Project menu");
   await expect(app.button("Change layout A4 21")).toBeVisible();
 });
+
+test("a complete UPC-A typed into an EAN-13 offers to switch the type", async ({ app }) => {
+  await app.newProject();
+  await app.tap("Add barcode", /^EAN-13/);
+  await app.type({ Value: "036000291452" });
+  await app.tap("This is a complete UPC-A. Switch to it", "Done");
+  await expect(app.button("UPC-A 036000291452")).toBeVisible();
+});

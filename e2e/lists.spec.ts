@@ -96,3 +96,32 @@ test("a list of nearly 2 MB survives a restart, with its rows outside the record
   expect(pdf.pages).toBe(167);
   expect((await pdf.words(167)).at(-1)).toBe("Guest 4990");
 });
+
+test("a list fills a price tag's name, price and barcode", async ({ app }) => {
+  await app.newProject("Price tag", "A4 21");
+  await app.pickList("Name,Price,Barcode\nTea,3.50,4006381333931");
+  await app.tap("Add columns to the label", "Add to the label", "Print setup");
+  const words = await (await app.sharePdf()).words();
+  expect(words.join("").replaceAll(" ", "")).toBe("Tea3.504006381333931");
+});
+
+test("the first name of a headerless file can be kept while adding columns", async ({ app }) => {
+  await app.newProject();
+  await app.pickList("Ada Quill\nBo Ng");
+  await app.tap("Add columns to the label");
+  await app.sees("'Ada Quill' gets no label");
+  await app.toggle("The first line names the columns").click();
+  await app.tap("Add to the label", "Print setup");
+  expect(await (await app.sharePdf()).words()).toEqual(["Ada Quill", "Bo Ng"]);
+});
+
+test("a replaced list can be brought back", async ({ app }) => {
+  await app.open(project({ elements: [text("{Name}")] }));
+  await app.pickList("Name\nAda\nBo");
+  await app.tap("Type or paste");
+  await app.type({ List: "Cy" });
+  await app.tap("Use this list");
+  await app.sees("Total: 1 label");
+  await app.tap("Bring that list back");
+  await app.sees("Total: 2 labels");
+});

@@ -17,7 +17,13 @@ export function element(kind, box, rest = {}) {
 }
 
 export function text(content, box = [2, 2, 34, 17], rest = {}) {
-  return element("text", box, { text: content, sizePt: 10, minSizePt: 5, ...rest });
+  return element("text", box, {
+    text: content,
+    sizePt: 10,
+    minSizePt: 5,
+    colorMapping: null,
+    ...rest,
+  });
 }
 
 export function barcode(symbology, value, box = [4, 4, 55, 16], rest = {}) {

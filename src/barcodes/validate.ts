@@ -1,6 +1,6 @@
 import { excessBytes } from "./qr/plan";
 import { checkDigit, RETAIL_LENGTHS, type RetailSymbology } from "./retail";
-import type { Symbology } from "./symbology";
+import { isRetail, type Symbology } from "./symbology";
 
 export type BarcodeFault =
   | { kind: "empty" }
@@ -42,6 +42,17 @@ export function barcodeFault(symbology: Symbology, value: string): BarcodeFault 
     default:
       return characterFault(value, /[^0-9]/u) ?? retailFault(symbology, value);
   }
+}
+
+/** Removes the spaces and hyphens that group an EAN, UPC or ISBN. Other symbologies keep `value`. */
+export function removeDigitSeparators(symbology: Symbology, value: string): string {
+  return isRetail(symbology) ? value.trim().replace(/(\d)[ \u00a0-](?=\d)/g, "$1") : value;
+}
+
+/** Returns the retail symbology in which `digits` is complete and valid, if any. */
+export function findRetailSymbology(digits: string): Symbology | undefined {
+  const candidates = ["EAN13", "UPCA", "EAN8"] as const;
+  return candidates.find((symbology) => barcodeFault(symbology, digits) === null);
 }
 
 function characterFault(value: string, forbidden: RegExp): BarcodeFault | null {

@@ -1,6 +1,6 @@
 import { layOutBarcode, MIN_MODULE_MM } from "@/barcodes/layout";
 import type { Symbology } from "@/barcodes/symbology";
-import { type BarcodeFault, barcodeFault } from "@/barcodes/validate";
+import { type BarcodeFault, barcodeFault, removeDigitSeparators } from "@/barcodes/validate";
 import { ALIGN_SHARE } from "@/drawing/caption";
 import { type Box, contain, inset, type Size } from "@/drawing/geometry";
 import { type Ink, INK_NAMES, INKS } from "@/drawing/inks";
@@ -18,6 +18,9 @@ import { fitText, LINE_HEIGHT } from "./text-fit";
 /** From the top of a line to its baseline, in ems. */
 const BASELINE = 0.95;
 
+/** What a spreadsheet exports for a failed formula, or for a long number that it rounded. */
+const SPREADSHEET_ERROR = /#(?:N\/A|NAME\?|(?:REF|VALUE|NUM|DIV\/0)!)|\d[.,]\d{1,15}E\+\d\d/;
+
 /** What composing needs to know of the world. */
 export interface Scene {
   measure: MeasureText;
@@ -32,6 +35,9 @@ export type Flaw =
   | { kind: "unfilled-barcode"; name: string }
   | { kind: "unknown-ink"; value: string }
   | { kind: "covered-barcode" }
+  | { kind: "hidden-by-barcode" }
+  | { kind: "spreadsheet-error"; value: string }
+  | { kind: "empty-design" }
   | { kind: "off-label" }
   | { kind: "missing-picture" };
 
@@ -52,9 +58,9 @@ export function partMaker(element: Element, scene: Scene): (values: Values) => P
   const box = { x: 0, y: 0, width: element.wMm, height: element.hMm };
   switch (element.kind) {
     case "text":
-      return textMaker(element, scene.measure);
+      return compileTextElement(element, scene.measure);
     case "barcode":
-      return barcodeMaker(element, scene.measure);
+      return compileBarcodeElement(element, scene.measure);
     case "date":
       return () =>
         letteredPart(element, dateText(element, scene.today), element.color, scene.measure);
@@ -80,16 +86,23 @@ function plainPart(mark: Mark): Part {
   return { flaws: FLAWLESS, marks: () => [mark] };
 }
 
-function textMaker(element: ElementOf<"text">, measure: MeasureText): (values: Values) => Part {
-  const fill = compileText(element.text);
+function compileTextElement(
+  element: ElementOf<"text">,
+  measure: MeasureText,
+): (values: Values) => Part {
+  const fillText = compileText(element.text);
   const inkKey = element.colorMapping === null ? null : keyOf(element.colorMapping);
   return (values) => {
-    const value = inkKey === null ? undefined : values.column(inkKey);
-    const ink = value ? inkNamed(value) : element.color;
-    const part = letteredPart(element, fill(values.placeholder), ink ?? element.color, measure);
-    return value && !ink
-      ? { ...part, flaws: [...part.flaws, { kind: "unknown-ink", value }] }
-      : part;
+    const text = fillText(values.placeholder);
+    const inkName = inkKey === null ? undefined : values.column(inkKey);
+    const ink = inkName ? inkNamed(inkName) : element.color;
+    const part = letteredPart(element, text, ink ?? element.color, measure);
+    if (inkName && !ink) part.flaws = [...part.flaws, { kind: "unknown-ink", value: inkName }];
+    const errorValue = SPREADSHEET_ERROR.exec(text)?.[0];
+    if (errorValue && !element.text.includes(errorValue)) {
+      part.flaws = [...part.flaws, { kind: "spreadsheet-error", value: errorValue }];
+    }
+    return part;
   };
 }
 
@@ -137,7 +150,7 @@ function letteredPart(
   return { flaws: overflows ? [{ kind: "overflow", sizePt }] : FLAWLESS, marks, sizePt };
 }
 
-function barcodeMaker(
+function compileBarcodeElement(
   element: ElementOf<"barcode">,
   measure: MeasureText,
 ): (values: Values) => Part {
@@ -145,7 +158,7 @@ function barcodeMaker(
   const fill = compileText(element.value);
   const slots = placeholdersIn(element.value).map((name) => ({ name, key: keyOf(name) }));
   return (values) => {
-    let value = fill(values.placeholder);
+    let value = removeDigitSeparators(symbology, fill(values.placeholder));
     let fault = barcodeFault(symbology, value);
     if (fault?.kind === "missing-check-digit" && values.appendCheckDigits) {
       value += fault.digit;

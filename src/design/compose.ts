@@ -1,4 +1,4 @@
-import { encloses, inset, type Matrix, overlapArea, turnInto } from "@/drawing/geometry";
+import { turnInto } from "@/drawing/geometry";
 import { PAPER } from "@/drawing/inks";
 import type { GroupMark, Mark } from "@/drawing/marks";
 import { rectPath } from "@/drawing/paths";
@@ -6,10 +6,13 @@ import { NO_VALUES, type Values } from "@/fill/entries";
 import { type Flaw, type Part, partMaker, type Scene } from "./compose-element";
 import { backToFront, footprint, labelBox } from "./footprint";
 import { elementNeeds } from "./needs";
+import {
+  findPositionFlaws,
+  getLineBoxes,
+  isOutsideLabelBox,
+  overlapsBarcode,
+} from "./position-check";
 import type { Design, Element } from "./schema";
-
-/** How far boxes may cross before it counts, so that edges which were snapped together don't. */
-const GRAZE_MM = 0.1;
 
 export interface Label {
   /** The flaws that this label's own values cause. */
@@ -31,7 +34,7 @@ export interface Composer {
   label(values: Values): Label;
 }
 
-interface Placed {
+interface PreparedElement {
   element: Element;
   makePart(values: Values): Part;
   /** The flaws that come from where the element is. */
@@ -41,28 +44,28 @@ interface Placed {
 
 /** Composes once what is the same on every label, and marks it to be written once. */
 export function createComposer(design: Design, scene: Scene): Composer {
-  const sharedFlaws: Flaw[] = [];
-  const varying: Placed[] = [];
+  const sharedFlaws: Flaw[] = design.elements.length === 0 ? [{ kind: "empty-design" }] : [];
+  const varying: PreparedElement[] = [];
   // A finished run of neighbours, or the index of an element that varies.
   const layers: ((GroupMark & { marks: Mark[] }) | number)[] = [];
-  for (const placed of placeAll(design, scene)) {
-    sharedFlaws.push(...placed.flaws);
-    const { placeholders, inkColumns } = elementNeeds(placed.element);
+  for (const prepared of prepareElements(design, scene)) {
+    sharedFlaws.push(...prepared.flaws);
+    const { placeholders, inkColumns } = elementNeeds(prepared.element);
     if (placeholders.length + inkColumns.length > 0) {
-      layers.push(varying.push(placed) - 1);
+      layers.push(varying.push(prepared) - 1);
       continue;
     }
-    const part = placed.makePart(NO_VALUES);
+    const part = prepared.makePart(NO_VALUES);
     sharedFlaws.push(...part.flaws);
     const run = layers.at(-1);
-    if (typeof run === "object") run.marks.push(placed.draw(part));
-    else layers.push({ kind: "group", marks: [placed.draw(part)], repeated: true });
+    if (typeof run === "object") run.marks.push(prepared.draw(part));
+    else layers.push({ kind: "group", marks: [prepared.draw(part)], repeated: true });
   }
-  const spills = design.elements.some((element) => isOffLabel(element, design));
+  const spills = design.elements.some((element) => isOutsideLabelBox(design, footprint(element)));
   const clip = rectPath(labelBox(design));
 
   function label(values: Values): Label {
-    const parts = varying.map((placed) => placed.makePart(values));
+    const parts = varying.map((prepared) => prepared.makePart(values));
     return {
       flaws: parts.flatMap((part) => part.flaws),
       marks() {
@@ -78,61 +81,48 @@ export function createComposer(design: Design, scene: Scene): Composer {
 }
 
 export function composeElements(design: Design, scene: Scene, values: Values): ComposedElement[] {
-  return placeAll(design, scene).map(({ element, makePart, flaws, draw }) => {
+  return prepareElements(design, scene).map(({ element, makePart, flaws, draw }) => {
     const varies = elementNeeds(element).placeholders.length > 0 || element.kind === "text";
     const part = makePart(varies ? values : NO_VALUES);
     return { element, flaws: [...part.flaws, ...flaws], mark: draw(part), sizePt: part.sizePt };
   });
 }
 
-function placeAll(design: Design, scene: Scene): Placed[] {
+function prepareElements(design: Design, scene: Scene): PreparedElement[] {
   const ordered = backToFront(design);
-  return ordered.map((element, index) => {
-    const transform: Matrix = turnInto(footprint(element), element.rotation);
-    const flaws: Flaw[] = [];
-    let backing: Mark | undefined;
-    if (isOffLabel(element, design) && (element.kind === "barcode" || "sizePt" in element)) {
-      flaws.push({ kind: "off-label" });
+  return ordered.map((element, zIndex) => {
+    const transform = turnInto(footprint(element), element.rotation);
+    // A white background keeps a barcode and its quiet zone clear of the elements below it.
+    const needsBackground =
+      element.kind === "barcode" &&
+      ordered.slice(0, zIndex).some((below) => overlapsBarcode(below, element));
+    const box = { x: 0, y: 0, width: element.wMm, height: element.hMm };
+    const background: Mark = { kind: "path", d: rectPath(box), fill: PAPER };
+
+    function draw(part: Part): GroupMark {
+      const marks = part.marks();
+      const hasBackground = needsBackground && marks.length > 0;
+      return { kind: "group", transform, marks: hasBackground ? [background, ...marks] : marks };
     }
-    if (element.kind === "barcode") {
-      const inks = (other: Element) => inksOver(other, element);
-      if (ordered.slice(index + 1).some(inks)) flaws.push({ kind: "covered-barcode" });
-      // Whatever lies under a code is knocked out, quiet zone included.
-      if (ordered.slice(0, index).some(inks)) {
-        const box = { x: 0, y: 0, width: element.wMm, height: element.hMm };
-        backing = { kind: "path", d: rectPath(box), fill: PAPER };
-      }
-    }
-    return {
-      element,
-      flaws,
-      makePart: partMaker(element, scene),
-      draw(part) {
-        const marks = part.marks();
-        return {
-          kind: "group",
-          transform,
-          marks: backing && marks.length > 0 ? [backing, ...marks] : marks,
-        };
-      },
-    };
+
+    return { element, draw, ...addPositionCheck(design, element, partMaker(element, scene)) };
   });
 }
 
-function isOffLabel(element: Element, design: Design): boolean {
-  return !encloses(inset(labelBox(design), -GRAZE_MM), footprint(element));
-}
-
-function inksOver(other: Element, barcode: Element): boolean {
-  const code = inset(footprint(barcode), GRAZE_MM);
-  const area = footprint(other);
-  if (overlapArea(area, code) === 0) return false;
-  if ((other.kind !== "rect" && other.kind !== "ellipse") || other.filled) return true;
-  const hollow = inset(area, other.strokeMm);
-  if (other.kind === "rect") return !encloses(hollow, code);
-  const across =
-    (Math.abs(2 * (code.x - hollow.x) + code.width - hollow.width) + code.width) / hollow.width;
-  const down =
-    (Math.abs(2 * (code.y - hollow.y) + code.height - hollow.height) + code.height) / hollow.height;
-  return Math.hypot(across, down) > 1;
+/** A text whose box has position flaws is checked again for each label, by its actual lines. */
+function addPositionCheck(
+  design: Design,
+  element: Element,
+  makePart: (values: Values) => Part,
+): Pick<PreparedElement, "makePart" | "flaws"> {
+  const boxFlaws = findPositionFlaws(design, element);
+  if (boxFlaws.length === 0 || !("sizePt" in element)) return { makePart, flaws: boxFlaws };
+  return {
+    flaws: [],
+    makePart(values) {
+      const part = makePart(values);
+      const lineFlaws = findPositionFlaws(design, element, getLineBoxes(element, part.marks()));
+      return { ...part, flaws: [...part.flaws, ...lineFlaws] };
+    },
+  };
 }

@@ -1,6 +1,6 @@
 import { isRetail } from "@/barcodes/symbology";
 import type { Needs } from "@/fill/entries";
-import { keyOf, placeholdersIn } from "@/fill/placeholders";
+import { keyOf, NUMBER_PLACEHOLDER, placeholdersIn } from "@/fill/placeholders";
 import type { Design, Element } from "./schema";
 
 export function elementNeeds(element: Element): Needs {
@@ -18,6 +18,10 @@ export function designNeeds({ elements }: Design): Needs {
     placeholders: distinct(each.flatMap((needs) => needs.placeholders)),
     inkColumns: distinct(each.flatMap((needs) => needs.inkColumns)),
   };
+}
+
+export function hasNumberPlaceholder(design: Design): boolean {
+  return designNeeds(design).placeholders.some((name) => keyOf(name) === NUMBER_PLACEHOLDER);
 }
 
 export function hasRetailCodeFromData({ elements }: Design): boolean {

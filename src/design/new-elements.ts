@@ -28,10 +28,9 @@ export type ElementRequest =
   | { kind: "rect" | "ellipse" | "line" }
   | { kind: "photo"; photoId: string; pixels: Size };
 
-export type LabelShape = "rect" | "round";
-
 /** The part of a label that is still on it when the printer drifts a little. */
-export function safeArea(design: Pick<Design, "widthMm" | "heightMm">, shape: LabelShape): Box {
+export function getSafeArea(design: Design): Box {
+  const { shape } = design;
   const margin = clamp(Math.min(design.widthMm, design.heightMm) * 0.09, 0, 5);
   const area = inset(labelBox(design), shape === "round" ? margin / 2 : margin);
   const toCorner = shape === "round" ? (1 - Math.SQRT1_2) / 2 : 0;
@@ -43,13 +42,8 @@ export function startingValue(symbology: Symbology): string {
 }
 
 /** An element sized for this label, at the spot where it covers least of what is there. */
-export function newElement(
-  design: Design,
-  shape: LabelShape,
-  id: string,
-  request: ElementRequest,
-): Element {
-  const area = safeArea(design, shape);
+export function createElement(design: Design, id: string, request: ElementRequest): Element {
+  const area = getSafeArea(design);
   const short = Math.min(area.width, area.height);
 
   function at(size: Size) {
@@ -107,7 +101,7 @@ export function withSymbology(
     value: needsValue ? startingValue(symbology) : element.value,
   };
   if ((symbology === "QR") === (element.symbology === "QR")) return changed;
-  const { width, height } = barcodeSize(symbology, safeArea(design, "rect"));
+  const { width, height } = barcodeSize(symbology, getSafeArea(design));
   const xMm = element.xMm + (element.wMm - width) / 2;
   const yMm = element.yMm + (element.hMm - height) / 2;
   return placed(design, changed, footprint({ ...changed, xMm, yMm, wMm: width, hMm: height }));

@@ -1,23 +1,52 @@
-import { boxOf, contain, type Size } from "@/drawing/geometry";
-import { labelBox } from "./footprint";
-import type { Design, Element } from "./schema";
+import { boxOf, encloses, inset, type Size } from "@/drawing/geometry";
+import { footprint } from "./footprint";
+import { type Design, type Element, MAX_PREVIOUS_SIZES } from "./schema";
 
-/** Scales every element by one factor, so that the old label fits in the middle of the new. */
-export function rescale(design: Design, size: Size): Design {
-  if (design.widthMm === size.width && design.heightMm === size.height) return design;
-  const { x, y, width } = contain(labelBox(design), boxOf(size));
-  const factor = width / design.widthMm;
+const EDGE_TOLERANCE_MM = 0.1;
+
+/**
+ * Scales every element by one factor, so that the old label fits centred in `size`. Returning to a
+ * previous size inverts the scaling since then, or each round trip would shrink the design.
+ */
+export function rescaleDesign(design: Design, size: Size): Design {
+  if (hasSize(design, size)) return design;
+  const previous = design.previousSizes.find((candidate) => hasSize(candidate, size));
+  if (previous) {
+    const restored = scaleDesign(design, size, 1 / previous.scale);
+    const bounds = inset(boxOf(size), -EDGE_TOLERANCE_MM);
+    if (restored.elements.every((element) => encloses(bounds, footprint(element)))) return restored;
+  }
+  const factor = Math.min(size.width / design.widthMm, size.height / design.heightMm);
+  return scaleDesign(design, size, factor);
+}
+
+function hasSize({ widthMm, heightMm }: Pick<Design, "widthMm" | "heightMm">, size: Size): boolean {
+  return widthMm === size.width && heightMm === size.height;
+}
+
+function scaleDesign(design: Design, size: Size, factor: number): Design {
+  const { widthMm, heightMm } = design;
+  const offsetX = (size.width - widthMm * factor) / 2;
+  const offsetY = (size.height - heightMm * factor) / 2;
   const elements = design.elements.map((element) => ({
-    ...scaleLettersAndStrokes(element, factor),
-    xMm: x + element.xMm * factor,
-    yMm: y + element.yMm * factor,
+    ...scaleFontAndStroke(element, factor),
+    xMm: offsetX + element.xMm * factor,
+    yMm: offsetY + element.yMm * factor,
     wMm: element.wMm * factor,
     hMm: element.hMm * factor,
   }));
-  return { ...design, widthMm: size.width, heightMm: size.height, elements };
+  const previousSizes = [{ widthMm, heightMm, scale: 1 }, ...design.previousSizes]
+    .filter((previous) => !hasSize(previous, size))
+    .slice(0, MAX_PREVIOUS_SIZES)
+    .map((previous) => ({
+      widthMm: previous.widthMm,
+      heightMm: previous.heightMm,
+      scale: previous.scale * factor,
+    }));
+  return { ...design, widthMm: size.width, heightMm: size.height, elements, previousSizes };
 }
 
-function scaleLettersAndStrokes(element: Element, factor: number): Element {
+function scaleFontAndStroke(element: Element, factor: number): Element {
   if ("strokeMm" in element) return { ...element, strokeMm: element.strokeMm * factor };
   if (!("sizePt" in element)) return element;
   return { ...element, sizePt: element.sizePt * factor, minSizePt: element.minSizePt * factor };

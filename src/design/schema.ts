@@ -7,6 +7,8 @@ import { INK_NAMES } from "@/drawing/inks";
 export const MAX_ELEMENTS = 100;
 export const MAX_TEXT_LENGTH = 4000;
 
+export const MAX_PREVIOUS_SIZES = 8;
+
 const position = z.number().min(-1e6).max(1e6);
 const length = z.number().min(0).max(1e6);
 const typeSize = z.number().positive().max(1e6);
@@ -72,6 +74,13 @@ export const designSchema = z.object({
   heightMm: length.positive(),
   /** The design is read a quarter turn from the way its layout gives the label's sides. */
   turned: z.boolean().default(false),
+  /** A copy of the layout's shape, like the width and height. */
+  shape: z.enum(["rect", "round"]).default("rect"),
+  /** Label sizes that the design was rescaled from, with the total scale applied since each. */
+  previousSizes: z
+    .array(z.object({ widthMm: length, heightMm: length, scale: z.number().positive() }))
+    .max(MAX_PREVIOUS_SIZES)
+    .default([]),
   elements: z.array(elementSchema).max(MAX_ELEMENTS),
 });
 

@@ -27,7 +27,9 @@ export type FillFinding =
   | { kind: "bad-quantity"; fault: QuantityFault; value: string }
   | { kind: "set-aside"; as: "title" | "footer" | "header"; text: string }
   | { kind: "extra-cells"; text: string }
+  | { kind: "large-quantity"; quantity: number }
   | { kind: "unused-data" }
+  | { kind: "unused-number" }
   | { kind: "unreadable" }
   | { kind: "empty-row" };
 
@@ -73,6 +75,11 @@ export function entriesOf(fill: Fill, needs: Needs, freeCellCount: number): Entr
       general: needs.placeholders.map(unmapped),
     };
   }
+  const general = needs.placeholders
+    .filter((name) => keyOf(name) !== NUMBER_PLACEHOLDER)
+    .map(unmapped);
+  if (needs.placeholders.length === 0)
+    general.push({ row: null, finding: { kind: "unused-number" } });
   return {
     length: fill.numbering.count,
     at: (index) => ({
@@ -81,7 +88,7 @@ export function entriesOf(fill: Fill, needs: Needs, freeCellCount: number): Entr
       copies: fill.copies,
       findings: NONE,
     }),
-    general: needs.placeholders.filter((name) => keyOf(name) !== NUMBER_PLACEHOLDER).map(unmapped),
+    general,
   };
 }
 
@@ -113,15 +120,23 @@ function numberValues(numbering: Numbering, index: number): Values {
   return { ...NO_VALUES, placeholder: (key) => (key === NUMBER_PLACEHOLDER ? number : undefined) };
 }
 
-/** The sum of all copies, which may be far past the limit. */
-export async function countLabels(fill: Fill, entries: Entries, pace: Pace): Promise<number> {
-  if (fill.mode === "numbering") return fill.numbering.count * fill.copies;
+/** Returns the sum of all copies, which may be far past the limit, and the entry with the most. */
+export async function countLabels(
+  fill: Fill,
+  entries: Entries,
+  pace: Pace,
+): Promise<{ total: number; largestEntry?: Entry }> {
+  if (fill.mode === "numbering") return { total: fill.numbering.count * fill.copies };
   let total = 0;
+  let largestEntry: Entry | undefined;
   for (let index = 0; index < entries.length; index++) {
-    total += entries.at(index)?.copies ?? 0;
     if (pace.due()) await pace.rest(index / entries.length);
+    const entry = entries.at(index);
+    if (!entry) continue;
+    total += entry.copies;
+    if (!largestEntry || entry.copies > largestEntry.copies) largestEntry = entry;
   }
-  return total;
+  return { total, largestEntry };
 }
 
 /** Looks the columns up once, and returns what reads a row through them. */

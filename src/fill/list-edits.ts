@@ -1,4 +1,4 @@
-import { columnNames } from "./columns";
+import { columnNames, mappedIndex } from "./columns";
 import { keyOf } from "./placeholders";
 import type { List } from "./schema";
 import { joinLines } from "./split-lines";
@@ -46,8 +46,19 @@ export function cellsOf(list: List, row: number): string[] | undefined {
   return list.rows[row - list.headerRow - 1];
 }
 
-export function withHeaderRow(list: List, headerRow: number): List {
-  return { ...list, ...cutAtHeader(allLines(list), headerRow) };
+/** Each of `placeholders` that no new header matches is mapped to the column index that it had. */
+export function setHeaderRow(
+  list: List,
+  headerRow: number,
+  placeholders: readonly string[] = [],
+): List {
+  let updated = { ...list, ...cutAtHeader(allLines(list), headerRow) };
+  for (const placeholder of placeholders) {
+    const column = updated.headers[mappedIndex(list, placeholder)];
+    if (column && mappedIndex(updated, placeholder) < 0)
+      updated = withMapping(updated, placeholder, column);
+  }
+  return updated;
 }
 
 export function withCells(list: List, row: number, cells: string[]): List {

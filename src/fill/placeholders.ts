@@ -28,8 +28,8 @@ interface Slot {
 }
 
 /**
- * Reads `text` once and returns what fills it for a label. Values are never read as placeholders
- * themselves, and a line that its placeholders leave blank is dropped.
+ * Parses `text` once and returns a function that fills it for one label. Values are never parsed as
+ * placeholders, and a line that its placeholders leave blank is dropped.
  */
 export function compileText(text: string): (valueOf: ValueOf) => string {
   const lines = text.split("\n").map(compileLine);
@@ -37,16 +37,26 @@ export function compileText(text: string): (valueOf: ValueOf) => string {
     const filled: string[] = [];
     for (const { lead, slots } of lines) {
       let line = lead;
+      let endsWithEmptyValue = false;
       for (const { key, typed, after } of slots) {
         const value = valueOf(key) ?? typed;
-        // An empty middle name should not leave two spaces.
-        const doubled = value === "" && line.endsWith(" ") && after.startsWith(" ");
-        line += doubled ? after.slice(1) : value + after;
+        line += value === "" ? trimLeadingSeparator(after, line) : value + after;
+        endsWithEmptyValue = value === "" && after === "";
       }
+      if (endsWithEmptyValue) line = line.replace(/, ?$/, "");
       if (slots.length === 0 || line.trim() !== "") filled.push(line);
     }
     return filled.join("\n");
   };
+}
+
+/**
+ * Returns `literal`, which follows an empty value, without a leading comma or space that would start
+ * `line` or repeat the separator at its end.
+ */
+function trimLeadingSeparator(literal: string, line: string): string {
+  if (line === "" || line.endsWith(", ")) return literal.replace(/^,? ?/, "");
+  return line.endsWith(" ") && literal.startsWith(" ") ? literal.slice(1) : literal;
 }
 
 function compileLine(line: string): { lead: string; slots: Slot[] } {

@@ -1,14 +1,14 @@
-import { legacyHookDecode, TextEncoder } from "@exodus/bytes/encoding-lite.js";
+import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import { type Pace, stageOf } from "@/base/pace";
 import { cutAtHeader, listText } from "./list-edits";
 import { keyOf } from "./placeholders";
 import { type Delimiter, DELIMITERS, type List, MAX_COLUMNS, MAX_LIST_BYTES } from "./schema";
-import { DELIMITER_CHARACTERS, splitLines } from "./split-lines";
-import { findHeaderRow, knownNames } from "./table-shape";
+import { DELIMITER_CHARACTERS, type QuoteError, splitLines } from "./split-lines";
+import { findHeaderRow, hasColumnName, knownNames } from "./table-shape";
 
 export type ListRefusal =
   | { kind: "too-large" | "no-rows" | "workbook" | "not-a-list" | "too-wide" }
-  | { kind: "open-quote"; row: number };
+  | QuoteError;
 
 export class ListRefused extends Error {
   constructor(readonly refusal: ListRefusal) {
@@ -49,36 +49,13 @@ export async function readListFile(file: ListFile, context: ReadContext): Promis
     throw new ListRefused({ kind: "not-a-list" });
   }
   await context.pace.rest(0);
-  const text = tidyText(decoded);
+  const text = normalizeText(decoded);
   const declared = SEPARATOR_LINE.exec(text)?.[1];
   const source = text.replace(SEPARATOR_LINE, "");
   const delimiter =
     DELIMITERS.find((name) => DELIMITER_CHARACTERS[name] === declared) ??
     (await detectDelimiter(source, context));
   return readList({ fileName: file.name, source, delimiter }, context);
-}
-
-/** Names one to a line, or cells copied from a spreadsheet. A comma is part of a name here. */
-export async function readTypedList(
-  text: string,
-  hasHeader: boolean,
-  context: ReadContext,
-): Promise<List> {
-  if (text.length > MAX_LIST_BYTES || new TextEncoder().encode(text).length > MAX_LIST_BYTES) {
-    throw new ListRefused({ kind: "too-large" });
-  }
-  const { previous, placeholders } = context;
-  const delimiter = previous?.fileName === "" && !text.includes("\t") ? previous.delimiter : "tab";
-  const list = await readList(
-    { fileName: "", source: tidyText(text), delimiter, hasHeader },
-    context,
-  );
-  const [placeholder] = placeholders;
-  const [column] = list.headers;
-  const isOnlyPairing = placeholders.length === 1 && list.headers.length === 1;
-  return isOnlyPairing && placeholder && column
-    ? { ...list, mapping: { [placeholder]: column } }
-    : list;
 }
 
 export function readWithDelimiter(
@@ -97,32 +74,45 @@ interface ListSource {
   fileName: string;
   source: string;
   delimiter: Delimiter;
+  /** Detected when undefined. */
   hasHeader?: boolean;
 }
 
-async function readList(
-  { hasHeader = true, ...origin }: ListSource,
+export async function readList(
+  { hasHeader, ...origin }: ListSource,
   context: ReadContext,
 ): Promise<List> {
   const { previous, pace } = context;
-  const { lines, openQuoteRow } = await splitLines(origin.source, origin.delimiter, pace);
-  if (openQuoteRow !== null) throw new ListRefused({ kind: "open-quote", row: openQuoteRow });
+  const { lines, quoteError } = await splitLines(origin.source, origin.delimiter, pace);
+  if (quoteError) throw new ListRefused(quoteError);
   if (lines.some((cells) => cells.length > MAX_COLUMNS))
     throw new ListRefused({ kind: "too-wide" });
-  const table = cutAtHeader(lines, hasHeader ? findHeaderRow(lines, expectedNames(context)) : 0);
+  const expectsHeader = hasHeader ?? !isAnotherHeaderlessExport(lines, context);
+  const table = cutAtHeader(
+    lines,
+    expectsHeader ? findHeaderRow(lines, expectedNames(context)) : 0,
+  );
   if (table.rows.length === 0) throw new ListRefused({ kind: "no-rows" });
+  // A headerless list has letters as column names, which mean nothing in a list with a header.
+  const settings = previous?.headerRow === 0 && expectsHeader ? null : previous;
   return {
     ...origin,
     ...table,
     unchosen: [],
-    mapping: previous?.mapping ?? {},
-    qtyColumn: previous?.qtyColumn ?? null,
+    mapping: settings?.mapping ?? {},
+    qtyColumn: settings?.qtyColumn ?? null,
     appendCheckDigits: previous?.appendCheckDigits ?? false,
   };
 }
 
-/** One kind of line end, one spelling of each accent, and none of the marks that nobody can see. */
-function tidyText(text: string): string {
+/** Whether the user marked the previous file as headerless and `lines` has no evident header either. */
+function isAnotherHeaderlessExport(lines: string[][], { previous }: ReadContext): boolean {
+  if (!previous || previous.fileName === "" || previous.headerRow > 0) return false;
+  return !hasColumnName(lines[0] ?? [], []);
+}
+
+/** Converts line endings to "\n" and the text to NFC, and removes zero-width and end-of-file marks. */
+export function normalizeText(text: string): string {
   return text
     .replace(/\r\r?\n|\r/g, "\n")
     .replace(/[\u200b\ufeff]/g, "")

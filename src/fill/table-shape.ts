@@ -1,3 +1,4 @@
+import { getColumnRole } from "./column-roles";
 import { keyOf } from "./placeholders";
 
 /** How far down a header is looked for, and how far up a footer. */
@@ -5,7 +6,9 @@ export const EDGE_LINES = 20;
 
 const SAMPLE_LINES = 200;
 const FIGURE = /^[^\p{L}]*\d[^\p{L}\d]*$/u;
-const SUM_WORD = /^((grand |sub-?)?totals?|sum|count|summe|gesamt|totaal|totale)\s?:?$/i;
+const SUM_WORD =
+  /^((grand |sub-?)?totals?( (students|pupils|guests|people|members|contacts|orders|items|labels|rows|records))?|sum|count|summe|gesamt|totaal|totale)\s?:?$/i;
+const TOTAL_WITH_NUMBER = /^total ?[:=] ?\d/i;
 const SIGN_OFF = new RegExp(
   [
     String.raw`^\(?\d[\d,.]* (records?|rows?|entries|items?|contacts?|results?|lines?)\b`,
@@ -60,12 +63,13 @@ export function findHeaderRow(lines: string[][], known: ReadonlySet<string>): nu
   return header.row;
 }
 
-/** Typed names have no header. Cells from a spreadsheet have one unless their first line holds a figure. */
-export function startsWithHeader(text: string, placeholders: readonly string[]): boolean {
-  const cells = (text.trimStart().split("\n", 1)[0] ?? "").split("\t");
-  if (knownNames(cells, new Set(placeholders.filter((name) => name.length > 1).map(keyOf))) > 0)
-    return true;
-  return cells.length > 1 && !cells.some((cell) => /^\s*\d/.test(cell));
+/** Whether a cell names one of `placeholders` or a common column, such as "First name" or "Zip". */
+export function hasColumnName(cells: readonly string[], placeholders: readonly string[]): boolean {
+  const placeholderKeys = new Set(placeholders.filter((name) => name.length > 1).map(keyOf));
+  // Longer phrases, such as "Kansas City" or "12 High Street", may be data.
+  const isCommonName = (cell: string) =>
+    /^\s*[a-z]+([ _]name)?\s*$/i.test(cell) && getColumnRole(cell) !== undefined;
+  return knownNames(cells, placeholderKeys) > 0 || cells.some(isCommonName);
 }
 
 function isTitle({ cells, filled }: Line, next: string[] | undefined, usual: number): boolean {
@@ -99,6 +103,7 @@ export function findLastRow(lines: string[][], headerRow: number): number | null
 function isFooter({ cells, filled }: Line, usual: number, standsApart: boolean): boolean {
   const [lead = "", ...rest] = cells.filter(Boolean);
   if (SUM_WORD.test(lead) && rest.every(isFigure)) return usual > 1 || standsApart;
+  if (filled === 1 && TOTAL_WITH_NUMBER.test(lead)) return true;
   if (SIGN_OFF.test(lead)) return filled * 2 <= usual || standsApart;
   // A lone sentence after a gap. A lone name is data: someone whose other details are unknown.
   const isSentence = /[\d:©]/.test(lead) || lead.split(" ").length > 3;

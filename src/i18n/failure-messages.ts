@@ -8,8 +8,7 @@ import { i18n } from "./i18next";
 export function listFailure(error: unknown): string {
   if (!(error instanceof ListRefused)) return i18n.t("fill.refusals.failed");
   const { refusal } = error;
-  if (refusal.kind === "open-quote")
-    return i18n.t("fill.refusals.open-quote", { row: refusal.row });
+  if ("row" in refusal) return i18n.t(`fill.refusals.${refusal.kind}`, { row: refusal.row });
   return i18n.t(`fill.refusals.${refusal.kind}`, { max: MAX_COLUMNS });
 }
 

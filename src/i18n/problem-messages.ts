@@ -43,8 +43,11 @@ export function findingMessage(finding: Finding, unit: Unit): string {
     case "unfilled-barcode":
     case "unmapped-placeholder":
       return i18n.t(`printing.findings.${finding.kind}`, { name: braced(finding.name) });
+    case "large-quantity":
+      return i18n.t("printing.findings.large-quantity", { quantity: finding.quantity });
     case "unknown-ink":
-      return i18n.t("printing.findings.unknown-ink", { value: excerpt(finding.value) });
+    case "spreadsheet-error":
+      return i18n.t(`printing.findings.${finding.kind}`, { value: excerpt(finding.value) });
     case "missing-column":
       return i18n.t(`printing.findings.missing-column.${finding.use}`, { name: finding.name });
     case "bad-quantity":
@@ -73,11 +76,9 @@ export function problemMessage({ row, finding }: Problem, { unit, mode }: Terms)
 }
 
 export function blockerMessage(blocker: Blocker, terms: Terms): string {
-  if (blocker.kind === "too-many") {
-    const key = Number.isSafeInteger(blocker.total) ? "too-many" : "far-too-many";
-    return i18n.t(`printing.blockers.${key}`, { total: blocker.total, max: MAX_LABELS });
-  }
-  const cause =
-    blocker.kind === "no-labels" && blocker.cause ? ` ${problemMessage(blocker.cause, terms)}` : "";
-  return i18n.t(`printing.blockers.${blocker.kind}`) + cause;
+  if (blocker.kind === "no-list") return i18n.t("printing.blockers.no-list");
+  const cause = blocker.cause ? ` ${problemMessage(blocker.cause, terms)}` : "";
+  if (blocker.kind === "no-labels") return i18n.t("printing.blockers.no-labels") + cause;
+  const key = Number.isSafeInteger(blocker.total) ? "too-many" : "far-too-many";
+  return i18n.t(`printing.blockers.${key}`, { total: blocker.total, max: MAX_LABELS }) + cause;
 }

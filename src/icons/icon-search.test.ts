@@ -16,6 +16,8 @@ test.each([
   ["tools", ["Wrench"]],
   ["café", ["Coffee cup"]],
   ["paper", ["Paper clip", "Document"]],
+  ["frozen food", ["Snowflake", "Bowl of soup"]],
+  ["batteries", ["Power plug"]],
   ["zebra", []],
 ])("%j finds %j", (query, names) => {
   expect(searchIcons(named, query).map(({ fullName }) => fullName)).toEqual(names);

@@ -7,25 +7,40 @@ export interface NamedIcon {
   synonyms: string[];
 }
 
-/** The icons with a word for each word of the query, those that match by name first. */
+/** Shorter terms are prefixes of too many words to count as a partial match. */
+const MIN_PARTIAL_TERM_LENGTH = 3;
+
+/**
+ * Returns the icons that match every term of `query`, name matches first. If there are none, it
+ * returns those that match any term, in the order of the terms.
+ */
 export function searchIcons(icons: readonly NamedIcon[], query: string): NamedIcon[] {
-  const wanted = wordsOf(query);
-  const matches = (text: string) => {
-    const words = wordsOf(text);
-    return wanted.every((start) => words.some((word) => isFormOf(start, word)));
-  };
-  return icons
-    .filter(({ fullName, synonyms }) => matches([fullName, ...synonyms].join(" ")))
-    .sort((a, b) => Number(matches(b.fullName)) - Number(matches(a.fullName)));
+  const terms = splitWords(query);
+  const fullMatches = filterByTerms(icons, terms);
+  if (fullMatches.length > 0) return fullMatches;
+  const longTerms = terms.filter((term) => term.length >= MIN_PARTIAL_TERM_LENGTH);
+  return [...new Set(longTerms.flatMap((term) => filterByTerms(icons, [term])))];
 }
 
-function wordsOf(text: string): string[] {
+function filterByTerms(icons: readonly NamedIcon[], terms: string[]): NamedIcon[] {
+  function matchesAllTerms(text: string): boolean {
+    const words = splitWords(text);
+    return terms.every((term) => words.some((word) => matchesWord(term, word)));
+  }
+  return icons
+    .filter(({ fullName, synonyms }) => matchesAllTerms([fullName, ...synonyms].join(" ")))
+    .sort((a, b) => Number(matchesAllTerms(b.fullName)) - Number(matchesAllTerms(a.fullName)));
+}
+
+function splitWords(text: string): string[] {
   return fold(text)
     .split(/[\s-]+/)
     .filter(Boolean);
 }
 
-/** The beginning of the word, or its plural. */
-function isFormOf(typed: string, word: string): boolean {
-  return word.startsWith(typed) || typed === `${word}s` || typed === `${word}es`;
+/** Whether `term` is a prefix or a plural of `word`. */
+function matchesWord(term: string, word: string): boolean {
+  return (
+    word.startsWith(term) || [`${word}s`, `${word}es`, word.replace(/y$/, "ies")].includes(term)
+  );
 }

@@ -48,6 +48,9 @@ describe("lists", () => {
   test.each([
     ["an empty field leaves no hole", "{a}\n{b}\n{c}", "a,b,c\nAnn, ,Boston", ["Ann", "Boston"]],
     ["a byte-order mark spoils no header", "{Barcode}", "\ufeffBarcode,Name\n12,Tea", ["12"]],
+    ["an empty first field leaves no comma", "{a}, {b} {c}", "a,b,c\n,TX,733", ["TX 733"]],
+    ["empty last fields leave no comma", "{a}, {b} {c}", "a,b,c\nAustin,,", ["Austin"]],
+    ["a line of empty fields and commas is dropped", "{a}\n{b}, {c}", "a,b,c\nBo,,", ["Bo"]],
     ["a postcode keeps its zero", "{zip}", "zip\n03301", ["03301"]],
     ["markup and braces print as typed", "{a}", "a,b\n<b>{b}</b>,x", ["<b>{b}</b>"]],
     [
@@ -95,6 +98,16 @@ describe("lists", () => {
     });
   });
 
+  test.each(["#N/A", "1.60356E+10"])(
+    "the spreadsheet artefact %s gets a warning",
+    async (value) => {
+      const { problems } = await check(withText("{a}"), `a\nAda\n${value}`);
+      expect(problems).toMatchObject([
+        { row: 3, kind: "spreadsheet-error", message: saying(value) },
+      ]);
+    },
+  );
+
   test("a column picks each row's ink", async () => {
     const { labels, problems } = await check(
       withText("{n}", { colorMapping: "Ink", color: "blue" }),
@@ -126,6 +139,11 @@ describe("barcodes", () => {
       labels: [{}],
       problems: [],
     });
+  });
+
+  test("spaces and hyphens between the digits of an EAN are ignored", async () => {
+    const { labels } = await check(coded("EAN13"), "code\n4 006381 333931\n978-0-306-40615-7");
+    expect(labels).toHaveLength(2);
   });
 
   test("a list's check digits are only added by choice", async () => {
@@ -177,6 +195,11 @@ describe("the total", () => {
       kind: "too-many",
       total: 5001,
     });
+  });
+
+  test("the row with a huge quantity is named", async () => {
+    const { problems } = await check(counted("{a}"), "a,Qty\nx,1\ny,4006381333931");
+    expect(problems).toMatchObject([{ row: 3, kind: "large-quantity" }]);
   });
 
   test("a huge quantity is refused without being expanded", async () => {

@@ -25,15 +25,20 @@ const SEVERITY: Record<Finding["kind"], Severity> = {
   "bad-quantity": "error",
   "extra-cells": "error",
   unreadable: "error",
+  "large-quantity": "error",
   overflow: "warning",
   "thin-bars": "warning",
   "unknown-ink": "warning",
   "covered-barcode": "warning",
+  "hidden-by-barcode": "warning",
+  "spreadsheet-error": "warning",
+  "empty-design": "warning",
   "off-label": "warning",
   "missing-picture": "warning",
   "unmapped-placeholder": "warning",
   "missing-column": "warning",
   "unused-data": "warning",
+  "unused-number": "warning",
   "set-aside": "note",
   "empty-row": "note",
 };
@@ -60,7 +65,7 @@ export function tally(problems: readonly Problem[]): {
 }
 
 export type Blocker =
-  | { kind: "too-many"; total: number }
+  | { kind: "too-many"; total: number; cause: Problem | undefined }
   | { kind: "no-list" }
   | { kind: "no-labels"; cause: Problem | undefined };
 
@@ -77,8 +82,15 @@ export async function checkLabels(content: Content, pace: Pace): Promise<Checked
   const { fill, entries, composer } = content;
   if (fill.mode === "list" && !fill.list)
     return { labels: [], problems: [], blocker: { kind: "no-list" } };
-  const total = await countLabels(fill, entries, stageOf(pace, 0, 0.1));
-  if (total > MAX_LABELS) return { labels: [], problems: [], blocker: { kind: "too-many", total } };
+  const { total, largestEntry } = await countLabels(fill, entries, stageOf(pace, 0, 0.1));
+  if (total > MAX_LABELS) {
+    const problems: Problem[] = [];
+    if (largestEntry?.row && largestEntry.copies > Math.max(fill.copies, MAX_LABELS / 2)) {
+      const { row, copies: quantity } = largestEntry;
+      problems.push({ row, finding: { kind: "large-quantity", quantity } });
+    }
+    return { labels: [], problems, blocker: { kind: "too-many", total, cause: problems[0] } };
+  }
 
   const shared = composer.sharedFlaws.map((finding) => ({ row: null, finding }));
   const checked: Checked = { labels: [], problems: [...shared, ...entries.general], blocker: null };

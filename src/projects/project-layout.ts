@@ -1,4 +1,4 @@
-import { rescale } from "@/design/rescale";
+import { rescaleDesign } from "@/design/rescale";
 import type { Design } from "@/design/schema";
 import type { Size } from "@/drawing/geometry";
 import { NEW_SHEET, turnPage } from "@/layouts/cells";
@@ -23,7 +23,14 @@ function sizeAsRead({ labelWmm, labelHmm }: Layout, turned: boolean): Size {
 export function blankDesign(layout: Layout): Design {
   const turned = isReadTurned(layout);
   const { width, height } = sizeAsRead(layout, turned);
-  return { widthMm: width, heightMm: height, turned, elements: [] };
+  return {
+    widthMm: width,
+    heightMm: height,
+    turned,
+    shape: layout.shape,
+    previousSizes: [],
+    elements: [],
+  };
 }
 
 /**
@@ -31,7 +38,7 @@ export function blankDesign(layout: Layout): Design {
  * means that an edit or a restore never has to change many records at once.
  */
 export function fitToLayout(design: Design, layout: Layout): Design {
-  return rescale(design, sizeAsRead(layout, design.turned));
+  return rescaleDesign({ ...design, shape: layout.shape }, sizeAsRead(layout, design.turned));
 }
 
 export function withLayout(project: Project, layout: Layout): Project {

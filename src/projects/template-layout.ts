@@ -1,7 +1,7 @@
 import { layOutBarcode, MIN_MODULE_MM } from "@/barcodes/layout";
 import type { Symbology } from "@/barcodes/symbology";
 import { labelBox } from "@/design/footprint";
-import { type LabelShape, safeArea } from "@/design/new-elements";
+import { getSafeArea } from "@/design/new-elements";
 import type { Design, Element } from "@/design/schema";
 import { SIZE_STEP_PT } from "@/design/text-fit";
 import { type Box, clamp, contain, inset } from "@/drawing/geometry";
@@ -46,7 +46,7 @@ export interface Recipe {
  * The fullest form of a template that is legible on this label. It gives up its icon, frame or code
  * first, then its fold, then its lesser rows.
  */
-export function arrangeBest(forms: Recipe[], blank: Design, shape: LabelShape): Design {
+export function arrangeBest(forms: Recipe[], blank: Design): Design {
   const last = forms.at(-1)!;
   const bare = { ...last, icon: undefined, code: undefined, framed: false };
   const title = {
@@ -54,10 +54,8 @@ export function arrangeBest(forms: Recipe[], blank: Design, shape: LabelShape): 
     folded: false,
     rows: last.rows.filter((row) => row.kind === "text" && row.bold),
   };
-  const designs = [...forms, bare, { ...bare, folded: false }].map((form) =>
-    arrange(form, blank, shape),
-  );
-  return designs.find(({ elements }) => elements.every(isLegible)) ?? arrange(title, blank, shape);
+  const designs = [...forms, bare, { ...bare, folded: false }].map((form) => arrange(form, blank));
+  return designs.find(({ elements }) => elements.every(isLegible)) ?? arrange(title, blank);
 }
 
 function isLegible(element: Element): boolean {
@@ -66,12 +64,12 @@ function isLegible(element: Element): boolean {
   return layOutBarcode(spec, () => 0).moduleMm >= MIN_MODULE_MM;
 }
 
-function arrange(recipe: Recipe, blank: Design, shape: LabelShape): Design {
-  let area = safeArea(blank, shape);
+function arrange(recipe: Recipe, blank: Design): Design {
+  let area = getSafeArea(blank);
   const short = Math.min(blank.widthMm, blank.heightMm);
   const elements: Element[] = [];
   if (recipe.framed) {
-    const isRound = shape === "round";
+    const isRound = blank.shape === "round";
     const box = isRound ? inset(labelBox(blank), short * 0.06) : inset(area, -short * 0.02);
     elements.push({
       ...at(box),

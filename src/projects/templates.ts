@@ -51,16 +51,12 @@ export function templateDesign(
   words: TemplateWords,
   region: Region,
 ): Design {
-  return arrangeBest(
-    [recipes(words, region.dateFormat)[template]].flat(),
-    blankDesign(layout),
-    layout.shape,
-  );
+  return arrangeBest([createRecipes(words, region)[template]].flat(), blankDesign(layout));
 }
 
-function recipes(
+function createRecipes(
   { title, detail, from, to, useBy }: TemplateWords,
-  format: string,
+  { dateFormat: format, paper }: Region,
 ): Record<TemplateId, Recipe | Recipe[]> {
   const heading = { kind: "text", text: title, size: 2, bold: true } as const;
   const note = { kind: "text", text: detail, size: 1 } as const;
@@ -118,7 +114,7 @@ function recipes(
       },
       address,
     ],
-    price: (["EAN13", "EAN8"] as const).map((symbology) => ({
+    price: ([paper === "letter" ? "UPCA" : "EAN13", "EAN8"] as const).map((symbology) => ({
       ...price,
       code: { symbology, value: startingValue(symbology), height: 3.6 },
     })),

@@ -1,5 +1,8 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { hasNumberPlaceholder } from "@/design/needs";
+import type { Fill, List } from "@/fill/schema";
 import { findLayout } from "@/layouts/stock";
+import { withFill } from "@/projects/project-fill";
 import { fitToLayout } from "@/projects/project-layout";
 import type { Project } from "@/projects/schema";
 import { touched, type Workbench } from "./workbench";
@@ -7,12 +10,16 @@ import { touched, type Workbench } from "./workbench";
 const AUTOSAVE_MS = 500;
 const MAX_UNDO_STEPS = 200;
 
-type Step = Pick<Project, "design" | "layoutId" | "pageTurned" | "usedCells" | "skipFirst">;
+type Step = Pick<Project, "design" | "layoutId" | "pageTurned" | "usedCells" | "skipFirst"> & {
+  fillMode: Fill["mode"];
+};
 
 interface ProjectState {
   project: Project;
   past: Step[];
   future: Step[];
+  /** The list that the current one replaced, so that the user can bring it back. Not stored. */
+  replacedList: List | null;
 }
 
 /** A project while its screens are up. */
@@ -49,7 +56,12 @@ export async function openProject(bench: Workbench, id: string): Promise<OpenPro
   let record = stored;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let lastRun: string | undefined;
-  const store = createStore<ProjectState>(() => ({ project: saved, past: [], future: [] }));
+  const store = createStore<ProjectState>(() => ({
+    project: saved,
+    past: [],
+    future: [],
+    replacedList: null,
+  }));
 
   function flush(): void {
     clearTimeout(timer);
@@ -80,23 +92,19 @@ export async function openProject(bench: Workbench, id: string): Promise<OpenPro
     store.setState({
       project,
       future: [],
-      past: continuesRun ? past : [...past, stepOf(before)].slice(-MAX_UNDO_STEPS),
+      past: continuesRun ? past : [...past, createStep(before)].slice(-MAX_UNDO_STEPS),
     });
   }
 
-  function travel(from: "past" | "future", to: "past" | "future"): void {
+  function restoreStep(from: "past" | "future", to: "past" | "future"): void {
     const { project, ...steps } = store.getState();
     const step = steps[from].at(-1);
     if (!step) return;
     lastRun = undefined;
     store.setState({
-      // The marks on a sheet belong to its layout, so they only come back with that.
-      project: {
-        ...project,
-        ...(step.layoutId === project.layoutId ? { design: step.design } : step),
-      },
+      project: applyStep(project, step),
       [from]: steps[from].slice(0, -1),
-      [to]: [...steps[to], stepOf(project)],
+      [to]: [...steps[to], createStep(project)],
     });
   }
 
@@ -113,11 +121,21 @@ export async function openProject(bench: Workbench, id: string): Promise<OpenPro
     edit,
     flush,
     close,
-    undo: () => travel("past", "future"),
-    redo: () => travel("future", "past"),
+    undo: () => restoreStep("past", "future"),
+    redo: () => restoreStep("future", "past"),
   };
 }
 
-function stepOf({ design, layoutId, pageTurned, usedCells, skipFirst }: Project): Step {
-  return { design, layoutId, pageTurned, usedCells, skipFirst };
+function createStep({ design, layoutId, pageTurned, usedCells, skipFirst, fill }: Project): Step {
+  return { design, layoutId, pageTurned, usedCells, skipFirst, fillMode: fill.mode };
+}
+
+function applyStep(project: Project, { fillMode, design, ...layoutFields }: Step): Project {
+  // usedCells and skipFirst index into a layout, so they are only restored together with it.
+  const changesLayout = layoutFields.layoutId !== project.layoutId;
+  const restored = changesLayout ? { ...project, ...layoutFields, design } : { ...project, design };
+  // Inserting {number} turns numbering on and vice versa, so the two are undone together.
+  const togglesNumber = hasNumberPlaceholder(design) !== hasNumberPlaceholder(project.design);
+  const togglesNumbering = fillMode === "numbering" || project.fill.mode === "numbering";
+  return togglesNumber && togglesNumbering ? withFill(restored, { mode: fillMode }) : restored;
 }

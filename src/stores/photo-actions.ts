@@ -1,5 +1,5 @@
 import { addElement } from "@/design/edits";
-import { type ElementRequest, newElement } from "@/design/new-elements";
+import { type ElementRequest, createElement } from "@/design/new-elements";
 import type { PhotoPick, PhotoSource } from "@/platform/services";
 import { writePhoto } from "@/storage/photo-files";
 import { type OpenProject, openProject } from "./open-project";
@@ -38,7 +38,7 @@ export async function resumeInterruptedPhoto(bench: Workbench): Promise<void> {
   const open = await openProject(bench, awaitsPhoto);
   open.edit(({ design, ...project }) => ({
     ...project,
-    design: addElement(design, newElement(design, "rect", services.newId(), request)),
+    design: addElement(design, createElement(design, services.newId(), request)),
   }));
   open.close();
 }

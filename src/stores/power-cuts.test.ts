@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { missingPart } from "@/backup/format";
 import { addElement } from "@/design/edits";
-import { newElement } from "@/design/new-elements";
+import { createElement } from "@/design/new-elements";
 import { withCells } from "@/fill/list-edits";
 import { withListEdit } from "@/projects/project-fill";
 import {
@@ -61,7 +61,7 @@ const ACTIONS = {
     const request = await pickPhoto(bench, open, "library");
     open.edit((old) => ({
       ...old,
-      design: addElement(old.design, newElement(old.design, "rect", "new", request)),
+      design: addElement(old.design, createElement(old.design, "new", request)),
     }));
     open.edit((old) => withListEdit(old, (list) => withCells(list, 2, ["edited"])));
     open.close();

@@ -1,7 +1,7 @@
 import { afterEach, describe, expect, test, vi } from "vitest";
 import { createPace } from "@/base/pace";
 import { withCells } from "@/fill/list-edits";
-import { withListEdit } from "@/projects/project-fill";
+import { setFillMode, withListEdit } from "@/projects/project-fill";
 import { withLayout } from "@/projects/project-layout";
 import { outboxPath } from "@/storage/outbox";
 import {
@@ -72,6 +72,14 @@ describe("an open project", () => {
     });
     expect(visited).toEqual([afterTyping, start, start, afterTyping, last]);
     expect(last.usedCells).toEqual([]);
+  });
+
+  test("turns numbering off when the text that it added is undone", async () => {
+    const { bench } = await deviceWith(backup({ projects: [project()] }));
+    const open = await openProject(bench, "project");
+    open.edit((current) => setFillMode(current, "numbering", "id"));
+    open.undo();
+    expect(open.store.getState().project).toEqual(project());
   });
 
   test("gets the photo that was being taken when Android ended the app", async () => {

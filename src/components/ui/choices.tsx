@@ -83,15 +83,7 @@ export function Chip({ label, icon, checked, ...props }: ChipProps) {
 }
 
 /** One line of chips that scrolls sideways. */
-export function ChipStrip({
-  label,
-  role,
-  children,
-}: {
-  label: string;
-  role: "radiogroup" | "group";
-  children: ReactNode;
-}) {
+export function ChipStrip({ label, children }: { label: string; children: ReactNode }) {
   return (
     <View>
       <ScrollView
@@ -99,7 +91,7 @@ export function ChipStrip({
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="always"
       >
-        <View role={role} aria-label={label} style={styles.strip}>
+        <View role="group" aria-label={label} style={styles.strip}>
           {children}
         </View>
       </ScrollView>
@@ -108,9 +100,14 @@ export function ChipStrip({
 }
 
 const styles = StyleSheet.create(({ colors }) => ({
-  track: { flexDirection: "row", borderRadius: radius.medium, backgroundColor: colors.field },
+  track: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    borderRadius: radius.medium,
+    backgroundColor: colors.field,
+  },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: space.sm,

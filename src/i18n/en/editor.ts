@@ -72,6 +72,7 @@ export const editor = {
     type: "Type",
     value: "Value",
     addDigit: "Add check digit {{digit}}",
+    switchType: "This is a complete {{name}}. Switch to it",
     showText: "Show the value under the bars",
     uses: {
       QR: "Links and any text",
@@ -94,7 +95,7 @@ export const editor = {
     styles: { outline: "Outline", filled: "Filled" },
   },
   date: {
-    prefix: "Words before the date",
+    prefix: "Words before it",
     prefixExample: "Use by",
     offset: "Days ahead",
     format: "Format",
@@ -115,7 +116,10 @@ export const editor = {
     "thin-bars": "Bars too thin",
     "unfilled-barcode": "No data",
     "unknown-ink": "Unknown ink",
-    "covered-barcode": "Barcode covered",
+    "covered-barcode": "Covers a barcode",
+    "hidden-by-barcode": "Under a barcode",
+    "spreadsheet-error": "Damaged value",
+    "empty-design": "Blank label",
     "off-label": "Off the label",
     "missing-picture": "Picture missing",
   },

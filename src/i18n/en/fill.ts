@@ -27,6 +27,8 @@ export const fill = {
     edit: "Edit the list",
     typedName: "Typed list",
     reading: "Reading the list",
+    replaced: "This replaced your earlier list ({{name}}).",
+    undoReplace: "Bring that list back",
     delimiter: "Delimiter",
     delimiters: { comma: "Comma", semicolon: "Semicolon", tab: "Tab" },
     firstRows: "The first rows",
@@ -45,14 +47,15 @@ export const fill = {
     checkDigitsHint:
       "Only if the list leaves them off. A UPC that lost its first zero would become another product's code.",
   },
-  place: {
+  addColumns: {
     title: "The label doesn't use this list yet",
-    body: "Put a column's name in braces on the label, and each row fills it in.",
+    body: "Choose which columns go where, and each row fills them in.",
     action: "Add columns to the label",
-    hint: "Each column goes on a line of its own. You can rearrange them in the Editor.",
-    where: "Put them",
-    asNew: "In a new text",
-    inPlaceOf: "In place of '{{text}}'",
+    replaced_one: "Replaced by the column {{columns}}",
+    replaced_other: "Replaced by the columns {{columns}}",
+    unchanged: "Stays the same on every label",
+    firstLineSkipped: "'{{text}}' gets no label",
+    firstLinePrinted: "'{{text}}' gets a label",
     confirm: "Add to the label",
   },
   shape: {
@@ -98,6 +101,8 @@ export const fill = {
       "The list has more than {{max, number}} columns. Remove the ones you don't need, and save it again.",
     "open-quote":
       "Row {{row}} opens a quotation mark that is not closed. Remove it or add its partner.",
+    "ditto-mark":
+      "Row {{row}} seems to use a quotation mark for 'same as above', which joins it to later rows. Write the value out.",
     failed: "The file could not be read. Copy it to the phone and pick it again.",
   },
 } as const;

@@ -35,6 +35,7 @@ export const printing = {
   cutLinesHint: "Outline each label, for plain paper",
   printer: "Printer",
   noPrinter: "None: no correction",
+  choosePrinterHint: "Choose your printer to use its calibration.",
   calibrated: "Calibrated for {{paper}}",
   notCalibrated: "Not calibrated for {{paper}}",
   addPrinterHint: "If prints land off the labels, calibrate once",
@@ -104,7 +105,14 @@ export const printing = {
     "unknown-ink":
       "'{{value}}' is not an ink, so the text's own ink is used. Use black, grey, red, orange, green, blue or purple.",
     "covered-barcode":
-      "Another element lies over the barcode, which may stop it scanning. Move one of them.",
+      "An element lies over a barcode, which may stop it scanning. Move one of them.",
+    "hidden-by-barcode": "A barcode hides part of a text or an icon. Move one of them.",
+    "spreadsheet-error":
+      "'{{value}}' looks like a spreadsheet's error or a number that it shortened, and prints as it is.",
+    "empty-design": "The label is blank. Add a text or another element in the Editor.",
+    "unused-number":
+      "The label has no {number}, so all labels are the same. Add it in the Editor, or choose None in Data fill.",
+    "large-quantity": "This row alone asks for {{quantity, number}} labels. Check its quantity.",
     "off-label": "An element runs off the label and prints cut off. Move it or make it smaller.",
     "missing-picture": "A picture is missing and prints blank. Delete it and add it again.",
     "unmapped-placeholder":

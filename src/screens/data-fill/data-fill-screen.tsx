@@ -8,10 +8,10 @@ import { LiveText } from "@/components/ui/live-text";
 import { Footer, Screen } from "@/components/ui/screen";
 import { Scroll } from "@/components/ui/scroll";
 import type { Checked } from "@/printing/check";
-import { withFillMode } from "@/projects/project-fill";
+import { setFillMode } from "@/projects/project-fill";
 import { CheckSummary } from "@/screens/project/check-summary";
 import { useCheck } from "@/screens/project/use-check";
-import { useContent, useGoTo, useLayout, useOpenProject } from "@/screens/project/use-project";
+import { useContent, useGoTo, useOpenProject } from "@/screens/project/use-project";
 import { PlainCopies } from "./copies-field";
 import { ListFill } from "./list-fill";
 import { NumberingFill } from "./numbering-fill";
@@ -22,7 +22,6 @@ export function DataFillScreen() {
   const { t } = useTranslation();
   const { newId } = useWorkbench().services;
   const { edit } = useOpenProject();
-  const { shape } = useLayout();
   const content = useContent();
   const { mode } = content.fill;
   const { latest: checked } = useCheck(content);
@@ -33,9 +32,7 @@ export function DataFillScreen() {
           label={t("fill.mode")}
           value={mode}
           options={MODES.map((value) => ({ value, label: t(`fill.modes.${value}`) }))}
-          onChange={(next) =>
-            edit((project) => withFillMode(project, next, { id: newId(), shape }))
-          }
+          onChange={(next) => edit((project) => setFillMode(project, next, newId()))}
         />
         {mode === "none" && <PlainCopies />}
         {mode === "numbering" && <NumberingFill />}

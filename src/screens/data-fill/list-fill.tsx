@@ -2,10 +2,12 @@ import FileUp from "lucide-react-native/icons/file-up";
 import Keyboard from "lucide-react-native/icons/keyboard";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
 import { useTask } from "@/components/hooks/use-task";
 import { useWorkbench } from "@/components/hooks/use-workbench";
 import { Button } from "@/components/ui/button";
 import { Column } from "@/components/ui/flow";
+import { Notice } from "@/components/ui/notice";
 import { TaskStatus } from "@/components/ui/progress";
 import { Row } from "@/components/ui/row";
 import { Card, CardBody, Section } from "@/components/ui/section";
@@ -66,6 +68,7 @@ export function ListFill({ findings }: { findings: ReactNode }) {
           onPress={() => goTo("typed-list")}
         />
         <TaskStatus task={task} />
+        <ReplacedListNotice />
       </Column>
       {list && (
         <>
@@ -99,5 +102,19 @@ export function ListFill({ findings }: { findings: ReactNode }) {
         </>
       )}
     </>
+  );
+}
+
+function ReplacedListNotice() {
+  const { t } = useTranslation();
+  const { restoreReplacedList } = useFillEditor();
+  const replacedList = useStore(useOpenProject().store, (state) => state.replacedList);
+  if (!replacedList) return null;
+  return (
+    <Notice
+      status="accent"
+      body={t("fill.list.replaced", { name: replacedList.fileName || t("fill.list.typedName") })}
+      action={{ label: t("fill.list.undoReplace"), onPress: restoreReplacedList }}
+    />
   );
 }

@@ -7,10 +7,11 @@ import { Select } from "@/components/ui/select";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { lineSummary } from "@/fill/entries";
-import { allLines, setAsideLines, withHeaderRow } from "@/fill/list-edits";
+import { allLines, setAsideLines, setHeaderRow } from "@/fill/list-edits";
 import type { List } from "@/fill/schema";
 import { EDGE_LINES, type Line, linesWithContent } from "@/fill/table-shape";
 import { excerpt } from "@/i18n/problem-messages";
+import { useNeeds } from "@/screens/project/use-project";
 import { useFillEditor } from "./use-fill";
 
 /** Says which row is the header and which are set aside, and opens the way to change both. */
@@ -42,6 +43,7 @@ export function ListShapeRow({ list }: { list: List }) {
 function ListShapeSheet({ list, onClose }: { list: List; onClose(): void }) {
   const { t } = useTranslation();
   const { editList } = useFillEditor();
+  const { placeholders } = useNeeds();
   const lines = allLines(list);
   const describe = ({ row, cells }: Line) => ({
     value: row,
@@ -59,7 +61,7 @@ function ListShapeSheet({ list, onClose }: { list: List; onClose(): void }) {
           label={t("fill.shape.header")}
           value={list.headerRow}
           options={[{ value: 0, label: t("fill.shape.noHeader") }, ...top.map(describe)]}
-          onChange={(row) => editList((current) => withHeaderRow(current, row))}
+          onChange={(row) => editList((current) => setHeaderRow(current, row, placeholders))}
         />
         <Select<number | null>
           label={t("fill.shape.last")}

@@ -10,8 +10,7 @@ import { Footer, goBack, Screen } from "@/components/ui/screen";
 import { Scroll } from "@/components/ui/scroll";
 import { Card } from "@/components/ui/section";
 import { listText } from "@/fill/list-edits";
-import { readTypedList } from "@/fill/read-list";
-import { startsWithHeader } from "@/fill/table-shape";
+import { getFirstLine, readTypedList, startsWithHeader } from "@/fill/typed-list";
 import { listFailure } from "@/i18n/failure-messages";
 import { useNeeds, useProject } from "@/screens/project/use-project";
 import { useFillEditor } from "./use-fill";
@@ -23,8 +22,11 @@ export function TypedListScreen() {
   const typed = useProject(({ fill: { list } }) => (list?.fileName === "" ? list : null));
   const [initial] = useState(() => (typed ? listText(typed) : ""));
   const [text, setText] = useState(initial);
-  const [saysHeader, setSaysHeader] = useState(typed && typed.headerRow > 0);
-  const hasHeader = saysHeader ?? startsWithHeader(text, placeholders);
+  const [headerOverride, setHeaderOverride] = useState<boolean | null>(null);
+  const hasSameFirstLine = typed !== null && getFirstLine(text) === getFirstLine(initial);
+  const hasHeader =
+    headerOverride ??
+    (hasSameFirstLine ? typed.headerRow > 0 : startsWithHeader(text, placeholders));
   const guard = useLeaveGuard(text !== initial);
   const task = useTask(listFailure);
 
@@ -49,7 +51,11 @@ export function TypedListScreen() {
           autoFocus
         />
         <Card>
-          <SwitchRow title={t("fill.typed.hasHeader")} value={hasHeader} onChange={setSaysHeader} />
+          <SwitchRow
+            title={t("fill.typed.hasHeader")}
+            value={hasHeader}
+            onChange={setHeaderOverride}
+          />
         </Card>
       </Scroll>
       <Footer>

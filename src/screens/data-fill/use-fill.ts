@@ -10,13 +10,28 @@ interface FillEditor {
   editList(change: (list: List) => List): void;
   /** Replaces the list with what `read` gives. A refusal, a cancel or null leaves it as it was. */
   loadList(read: (context: ReadContext) => Promise<List | null>, pace: Pace): Promise<void>;
+  /** Exchanges the current list with the one that it replaced. */
+  restoreReplacedList(): void;
 }
 
 export function useFillEditor(): FillEditor {
   const { edit, store } = useOpenProject();
   const setFill = (change: Partial<Fill>) => edit((project) => withFill(project, change));
+
+  function replaceList(list: List | null) {
+    if (!list) return;
+    const previous = store.getState().project.fill.list;
+    // Editing a typed list, or parsing the same text with another delimiter, replaces nothing.
+    const isSameList =
+      previous?.fileName === list.fileName &&
+      (list.fileName === "" || previous.source === list.source);
+    if (!isSameList) store.setState({ replacedList: previous });
+    setFill({ mode: "list", list });
+  }
+
   return {
     setFill,
+    restoreReplacedList: () => replaceList(store.getState().replacedList),
     editList: (change) => edit((project) => withListEdit(project, change)),
     async loadList(read, pace) {
       const { design, fill } = store.getState().project;
@@ -26,7 +41,7 @@ export function useFillEditor(): FillEditor {
         pace,
       });
       await pace.rest(1);
-      if (list) setFill({ mode: "list", list });
+      replaceList(list);
     },
   };
 }

@@ -5,8 +5,8 @@ import { useScene, useWorkbench } from "@/components/hooks/use-workbench";
 import { Screen } from "@/components/ui/screen";
 import { composeElements } from "@/design/compose";
 import { addElement, replaceElement } from "@/design/edits";
-import { type ElementRequest, newElement } from "@/design/new-elements";
-import { useLayout, useProject } from "@/screens/project/use-project";
+import { type ElementRequest, createElement } from "@/design/new-elements";
+import { useProject } from "@/screens/project/use-project";
 import { LabelCanvas } from "./canvas/label-canvas";
 import { EditorActions } from "./editor-actions";
 import { IconSheet } from "./icon-sheet";
@@ -23,7 +23,6 @@ export function EditorScreen() {
   const { newId } = useWorkbench().services;
   const name = useProject((project) => project.name);
   const design = useProject((project) => project.design);
-  const { shape } = useLayout();
   const editDesign = useEditDesign();
   const scene = useScene();
   const shown = useShownLabel();
@@ -40,7 +39,7 @@ export function EditorScreen() {
 
   function add(request: ElementRequest) {
     const id = newId();
-    editDesign((current) => addElement(current, newElement(current, shape, id, request)));
+    editDesign((current) => addElement(current, createElement(current, id, request)));
     setSelection({ id, isNew: true });
   }
 

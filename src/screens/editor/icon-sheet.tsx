@@ -5,8 +5,9 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Thumbnail } from "@/components/drawing/thumbnail";
 import { IconButton } from "@/components/ui/button";
-import { Chip, ChipStrip } from "@/components/ui/choices";
-import { EmptyState } from "@/components/ui/empty-state";
+import { Chip } from "@/components/ui/choices";
+import { Inline } from "@/components/ui/flow";
+import { LiveText } from "@/components/ui/live-text";
 import { Band } from "@/components/ui/screen";
 import { Scroll } from "@/components/ui/scroll";
 import { SearchField } from "@/components/ui/search-field";
@@ -47,7 +48,10 @@ export function IconSheet({ onPick, onClose }: { onPick(iconKey: string): void; 
     >
       <Band>
         <SearchField label={t("icons.search")} value={query} onChange={search} />
-        <ChipStrip role="radiogroup" label={t("icons.groupsLabel")}>
+      </Band>
+      <Scroll gap="lg">
+        {" "}
+        <Inline role="radiogroup" aria-label={t("icons.groupsLabel")}>
           {(["all", ...ICON_GROUPS] as const).map((name) => (
             <Chip
               key={name}
@@ -57,37 +61,36 @@ export function IconSheet({ onPick, onClose }: { onPick(iconKey: string): void; 
               onPress={() => setGroup(name)}
             />
           ))}
-        </ChipStrip>
-      </Band>
-      {found.length === 0 ? (
-        <EmptyState title={t("icons.noMatch", { query: query.trim() })} />
-      ) : (
-        <Scroll>
-          <View style={styles.grid}>
-            {found.map(({ icon, fullName }) => (
-              <Touchable
-                key={icon.key}
-                aria-label={fullName}
-                onPress={() => onPick(icon.key)}
-                style={styles.tile}
-              >
-                <Thumbnail
-                  {...SQUARE}
-                  of={icon}
-                  tint={colors.text}
-                  draw={() => ({
-                    ...SQUARE,
-                    marks: [iconMark(icon, boxOf(SQUARE), "regular", INKS.black)],
-                  })}
-                />
-                <Text size="caption" tone="muted" centered maxFontSizeMultiplier={1.3}>
-                  {fullName}
-                </Text>
-              </Touchable>
-            ))}
-          </View>
-        </Scroll>
-      )}
+        </Inline>
+        {found.length === 0 && (
+          <LiveText tone="muted" centered>
+            {t("icons.noMatch", { query: query.trim() })}
+          </LiveText>
+        )}
+        <View style={styles.grid}>
+          {found.map(({ icon, fullName }) => (
+            <Touchable
+              key={icon.key}
+              aria-label={fullName}
+              onPress={() => onPick(icon.key)}
+              style={styles.tile}
+            >
+              <Thumbnail
+                {...SQUARE}
+                of={icon}
+                tint={colors.text}
+                draw={() => ({
+                  ...SQUARE,
+                  marks: [iconMark(icon, boxOf(SQUARE), "regular", INKS.black)],
+                })}
+              />
+              <Text size="caption" tone="muted" centered maxFontSizeMultiplier={1.3}>
+                {fullName}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      </Scroll>
     </PaneSheet>
   );
 }

@@ -84,7 +84,7 @@ export function Toolbar({ onAdd, onPickIcon }: ToolbarProps) {
             style={styles.tool}
           >
             <Icon glyph={GLYPHS[tool]} size={22} />
-            <Text size="caption" tone="muted">
+            <Text size="caption" tone="muted" maxFontSizeMultiplier={1.5}>
               {t(`editor.tools.${tool}`)}
             </Text>
           </Touchable>

@@ -30,7 +30,8 @@ export function ProblemsScreen() {
       isAboveData ||
       "name" in finding ||
       finding.kind === "set-aside" ||
-      finding.kind === "unused-data";
+      finding.kind === "unused-data" ||
+      finding.kind === "unused-number";
     if (isSetInDataFill) router.dismissTo({ pathname: "/project/[id]/fill", params: { id } });
     else if (row === null) router.dismissTo({ pathname: "/project/[id]", params: { id } });
     else setShownRow(row);

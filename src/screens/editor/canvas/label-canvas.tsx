@@ -94,6 +94,10 @@ function SizedCanvas({
     onMoved,
     onSnap: tick,
   });
+  // Other elements' chips would intercept drags on the selected one.
+  const elementsWithChips = selected
+    ? composed.filter(({ element }) => element.id === selected.id)
+    : composed;
   const outline = labelOutline(layout, labelBox(design));
   return (
     <>
@@ -122,7 +126,12 @@ function SizedCanvas({
           </Canvas>
         </View>
       </GestureDetector>
-      <WarningChips {...motion} composed={composed} viewport={viewport} onSelect={onSelect} />
+      <WarningChips
+        {...motion}
+        composed={elementsWithChips}
+        viewport={viewport}
+        onSelect={onSelect}
+      />
       {isZoomed && (
         <View style={styles.corner}>
           <Chip

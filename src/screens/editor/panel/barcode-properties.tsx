@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { isRetail, SYMBOLOGIES } from "@/barcodes/symbology";
-import { barcodeFault } from "@/barcodes/validate";
+import { barcodeFault, findRetailSymbology, removeDigitSeparators } from "@/barcodes/validate";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { SwitchRow } from "@/components/ui/row";
@@ -27,7 +27,6 @@ export function BarcodeProperties({ element, flaws: [flaw], isNew }: BarcodeProp
   const design = useProject((project) => project.design);
   const { unit } = useLayout();
   const { symbology, value } = element;
-  const fault = barcodeFault(symbology, value);
   const isError = flaw !== undefined && severityOf(flaw) === "error";
   return (
     <>
@@ -41,15 +40,7 @@ export function BarcodeProperties({ element, flaws: [flaw], isNew }: BarcodeProp
         autoCapitalize={symbology === "CODE39" ? "characters" : "none"}
         autoCorrect={false}
         onChangeText={(next) => adjust({ value: next })}
-        offer={
-          fault?.kind === "missing-check-digit" && (
-            <Button
-              look="accent"
-              label={t("editor.barcode.addDigit", fault)}
-              onPress={() => set({ value: value + fault.digit })}
-            />
-          )
-        }
+        offer={isRetail(symbology) && <RetailValueFixes element={element} />}
       />
       {flaw && !isError && <Notice status="warning" body={findingMessage(flaw, unit)} />}
       <Select
@@ -66,6 +57,33 @@ export function BarcodeProperties({ element, flaws: [flaw], isNew }: BarcodeProp
             onChange={(showText) => set({ showText })}
           />
         </Card>
+      )}
+    </>
+  );
+}
+
+/** One-tap fixes for a value that belongs to another symbology or lacks its check digit. */
+function RetailValueFixes({ element }: Pick<BarcodePropertiesProps, "element">) {
+  const { t } = useTranslation();
+  const { set } = useElementSetter(element);
+  const digits = removeDigitSeparators(element.symbology, element.value);
+  const fault = barcodeFault(element.symbology, digits);
+  const validSymbology = fault && findRetailSymbology(digits);
+  return (
+    <>
+      {validSymbology && (
+        <Button
+          look="accent"
+          label={t("editor.barcode.switchType", { name: t(`barcodes.names.${validSymbology}`) })}
+          onPress={() => set({ symbology: validSymbology })}
+        />
+      )}
+      {fault?.kind === "missing-check-digit" && (
+        <Button
+          look={validSymbology ? "outline" : "accent"}
+          label={t("editor.barcode.addDigit", fault)}
+          onPress={() => set({ value: digits + fault.digit })}
+        />
       )}
     </>
   );

@@ -58,7 +58,7 @@ export function ContentField({ isNew, offer, ...field }: ContentFieldProps) {
         }}
       />
       {offer}
-      <ChipStrip role="group" label={t("editor.insert")}>
+      <ChipStrip label={t("editor.insert")}>
         {names.map((name) => (
           <Chip
             key={name}

@@ -1,0 +1,43 @@
+import { expect, test } from "vitest";
+import { templateWords } from "@/i18n/template-words";
+import { listFill, project } from "../../test/builders";
+import { applyAssignments, isFillable, suggestAssignments } from "./column-assignments";
+import { suggestedLayout, templateDesign } from "./templates";
+
+const REGION = { paper: "letter", dateFormat: "MM/DD/YYYY" };
+
+/** Returns the template's texts and barcodes after accepting the suggestions for one data row. */
+function fillTemplate(templateId, headers, cells = headers.map(() => "x")) {
+  const layout = suggestedLayout(templateId, REGION);
+  const design = templateDesign(templateId, layout, templateWords(templateId), REGION);
+  const { list } = project({ fill: listFill([headers, cells]) }).fill;
+  return applyAssignments(design, list, suggestAssignments(design, list)).elements.filter(
+    isFillable,
+  );
+}
+
+test.each([
+  ["price", "Name,Price,Barcode", ["{Name}", "{Price}", "{Barcode}"]],
+  ["school", "Class,Surname,First name", ["{First name} {Surname}", "{Class}"]],
+  ["school", "Vorname,Klasse", ["{Vorname}", "Class 3B"]],
+  [
+    "returnAddress",
+    "name,E-mail Address,street,city,state,zip code",
+    ["{name}", "{street}\n{city}, {state} {zip code}"],
+  ],
+])("the %s template is filled from the columns %s", (templateId, headerLine, expected) => {
+  const elements = fillTemplate(templateId, headerLine.split(","));
+  expect(elements.map((element) => element.text ?? element.value)).toEqual(expected);
+});
+
+test("shipping columns are preferred to billing columns", () => {
+  const headers = ["Name", "Billing Street", "Shipping Name", "Shipping Street"];
+  expect(fillTemplate("shipping", headers)).toContainEqual(
+    expect.objectContaining({ text: "{Shipping Name}\n{Shipping Street}" }),
+  );
+});
+
+test("a retail barcode takes the symbology of the list's first value", () => {
+  const elements = fillTemplate("price", ["Name", "EAN"], ["Tea", "4006381333931"]);
+  expect(elements.at(-1).symbology).toBe("EAN13");
+});

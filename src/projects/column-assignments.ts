@@ -1,0 +1,90 @@
+import { isRetail } from "@/barcodes/symbology";
+import { findRetailSymbology } from "@/barcodes/validate";
+import type { Design, Element, ElementOf } from "@/design/schema";
+import { findColumns, formatPlaceholders } from "@/fill/column-roles";
+import { keyOf } from "@/fill/placeholders";
+import type { List } from "@/fill/schema";
+import { EDGE_LINES, linesWithContent } from "@/fill/table-shape";
+
+/** More would not fit a label, nor a text's length limit. */
+export const MAX_COLUMNS_PER_TEXT = 20;
+
+const FALLBACK_COLUMN_COUNT = 5;
+const PRICE_TEXT = /^\D?\d+[.,]\d\d ?\D?$/;
+const ADDRESS_ROLES = ["street", "street2", "city", "state", "postcode"] as const;
+
+export type FillableElement = ElementOf<"text"> | ElementOf<"barcode">;
+
+/** From an element's id to the indexes of the columns that replace its content. */
+export type ColumnAssignments = ReadonlyMap<string, number[]>;
+
+export function isFillable(element: Element): element is FillableElement {
+  return element.kind === "text" || element.kind === "barcode";
+}
+
+/** Guesses from headers and sample text which columns belong in which elements of `design`. */
+export function suggestAssignments(design: Design, list: List): ColumnAssignments {
+  const sampleRows = linesWithContent(list.rows, 0, EDGE_LINES);
+  const headers = list.headers.filter(
+    (header, index) => header !== list.qtyColumn && sampleRows.some(({ cells }) => cells[index]),
+  );
+  const texts = design.elements
+    .filter((element) => element.kind === "text")
+    .sort((a, b) => b.sizePt - a.sizePt);
+  const assignments = new Map<string, number[]>();
+
+  function assignColumns(element: Element | undefined, columns: string[]): void {
+    if (!element || columns.length === 0) return;
+    const indexes = columns.map((column) => list.headers.indexOf(column));
+    assignments.set(element.id, [...(assignments.get(element.id) ?? []), ...indexes]);
+  }
+
+  const barcode = design.elements.find((element) => element.kind === "barcode");
+  assignColumns(barcode, findColumns(headers, ["barcode"]));
+  const priceText = texts.find(({ text }) => PRICE_TEXT.test(text));
+  assignColumns(priceText, findColumns(headers, ["price"]));
+
+  const titleText = texts.find((text) => text !== priceText);
+  const fullName = findColumns(headers, ["name"]);
+  const name = fullName.length > 0 ? fullName : findColumns(headers, ["firstName", "lastName"]);
+  const address = findColumns(headers, ADDRESS_ROLES);
+  const multilineText =
+    texts.length === 1 ? titleText : texts.find(({ text }) => text.includes("\n"));
+  const fallbackCount =
+    titleText === multilineText && address.length === 0 ? FALLBACK_COLUMN_COUNT : 1;
+  const fallback = headers.filter((header) => !address.includes(header)).slice(0, fallbackCount);
+  assignColumns(titleText, name.length > 0 ? name : fallback);
+  assignColumns(multilineText, address);
+
+  for (const element of texts.filter(({ id }) => !assignments.has(id))) {
+    // "Class 3B" takes the column "Class".
+    const firstWord = keyOf(element.text).split(" ")[0];
+    assignColumns(
+      element,
+      headers.filter((header) => keyOf(header) === firstWord),
+    );
+  }
+  return assignments;
+}
+
+/** Returns `design` with the content of each assigned element replaced by placeholders. */
+export function applyAssignments(
+  design: Design,
+  list: List,
+  assignments: ColumnAssignments,
+): Design {
+  const [firstRow] = linesWithContent(list.rows, 0, 1);
+
+  function applyToElement(element: Element): Element {
+    const indexes = assignments.get(element.id) ?? [];
+    if (indexes[0] === undefined || !isFillable(element)) return element;
+    const placeholders = formatPlaceholders(indexes.flatMap((index) => list.headers[index] ?? []));
+    if (element.kind === "text") return { ...element, text: placeholders };
+    // A template's UPC-A becomes an EAN-13 if that is what the list holds.
+    const firstValue = firstRow?.cells[indexes[0]] ?? "";
+    const detected = isRetail(element.symbology) ? findRetailSymbology(firstValue) : undefined;
+    return { ...element, value: placeholders, symbology: detected ?? element.symbology };
+  }
+
+  return { ...design, elements: design.elements.map(applyToElement) };
+}
