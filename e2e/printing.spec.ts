@@ -135,3 +135,37 @@ test("a roll job longer than one chunk is shared as one PDF", async ({ app }) =>
   expect(pdf.pages).toBe(1200);
   expect(await pdf.words(1200)).toEqual(["1200"]);
 });
+
+test.describe("after a job that skipped 4 cells is marked as printed", () => {
+  test.beforeEach(async ({ app }) => {
+    await app.open(
+      project({ elements: [text("{number}")], fill: numberingFill(70), skipFirst: 4 }),
+    );
+    await app.tap("Print setup", "Print", "Mark as printed");
+  });
+
+  test("the next print starts on a new sheet", async ({ app }) => {
+    await expect(app.checkbox("Cell 1, label 1")).toBeVisible();
+  });
+
+  test("a reprinted page holds the same labels as before", async ({ app }) => {
+    await app.radio("Pages").click();
+    await app.type({ From: 2, To: 2 });
+    expect((await (await app.sharePdf()).words())[0]).toBe("27");
+  });
+
+  test("reprinting a full page keeps the offer of the last sheet", async ({ app }) => {
+    await app.radio("Pages").click();
+    await app.type({ From: 2, To: 2 });
+    await app.tap("Print", "Mark as printed");
+    await app.sees("16 labels are left on your last sheet");
+  });
+});
+
+test("an out-of-range number does not apply its first digits", async ({ app }) => {
+  await app.open(project());
+  await app.tap("Print setup");
+  await app.field("Skip first").clear();
+  await app.field("Skip first").pressSequentially("35");
+  await expect(app.checkbox("Cell 1, label 1")).toBeVisible();
+});

@@ -15,6 +15,9 @@ import { createImposer, labelNumbers, type Run } from "./impose";
 /** Screen points that the rulers take, left of the page and above it. */
 export const RULER_POINTS = 26;
 
+/** Screen points right of and below the page, for a ruler number centred on its edge. */
+export const RULER_OVERHANG_POINTS = 8;
+
 const NUMBER_BADGE = "#00688b";
 
 interface PreviewOptions {
@@ -43,8 +46,8 @@ export function sheetPreview(run: Run, options: PreviewOptions): Drawing {
   ];
   const margin = RULER_POINTS * point;
   return {
-    width: width + margin,
-    height: height + margin,
+    width: width + margin + RULER_OVERHANG_POINTS * point,
+    height: height + margin + RULER_OVERHANG_POINTS * point,
     marks: [{ kind: "group", transform: placement(margin, margin), marks }],
   };
 }

@@ -1,6 +1,6 @@
 import type { Design } from "@/design/schema";
 import { NO_FILL } from "@/fill/schema";
-import { NEW_SHEET } from "@/layouts/cells";
+import { cellCount, NEW_SHEET } from "@/layouts/cells";
 import { type Run, usedAfter } from "@/printing/impose";
 import { freeName } from "@/projects/project-list";
 import type { StoredProject } from "@/storage/records";
@@ -65,18 +65,22 @@ export function deleteForever({ library }: Workbench, ids: string[]): Promise<vo
   return library.tidy();
 }
 
+/** Clears the project's used cells, and records what is left of the last sheet of `run`. */
 export function markPrinted(
   { library, services, ads }: Workbench,
   open: OpenProject,
   run: Run,
 ): void {
   const printedAt = services.now().toISOString();
-  open.edit((project) => ({ ...project, printedAt }));
+  open.edit((project) => ({ ...project, ...NEW_SHEET, printedAt }));
   open.flush();
   const { layoutId, printerId } = open.store.getState().project;
   const usedCells = usedAfter(run);
-  // Plain paper that is cut up leaves nothing to go on with, and says nothing of a label sheet.
-  if (!run.sheets.cutLines) library.put("leftovers", [{ id: layoutId, usedCells, printedAt }]);
+  const startedOnUsedSheet = run.sheets.firstCells.length < cellCount(run.sheets.layout);
+  // A run on plain paper, or on whole new sheets, leaves the recorded sheet as it was.
+  if (!run.sheets.cutLines && (usedCells.length > 0 || startedOnUsedSheet)) {
+    library.put("leftovers", [{ id: layoutId, usedCells, printedAt }]);
+  }
   if (printerId !== null) library.prefer({ lastPrinterId: printerId });
   ads.markedPrinted();
 }

@@ -29,9 +29,10 @@ interface PrintFooterProps {
   check: Check;
   sheets: Sheets;
   range: PrintRange | null;
+  onMarkPrinted(): void;
 }
 
-export function PrintFooter({ check, sheets, range }: PrintFooterProps) {
+export function PrintFooter({ check, sheets, range, onMarkPrinted }: PrintFooterProps) {
   const { t } = useTranslation();
   const bench = useWorkbench();
   const open = useOpenProject();
@@ -51,7 +52,12 @@ export function PrintFooter({ check, sheets, range }: PrintFooterProps) {
       setSent(run);
   }
 
-  function status() {
+  function confirmPrinted(run: Run) {
+    onMarkPrinted();
+    markPrinted(bench, open, run);
+  }
+
+  function renderStatus() {
     if (task.state.status !== "idle") return <TaskStatus task={task} />;
     if (!check.current && check.isStopped) {
       return (
@@ -83,7 +89,7 @@ export function PrintFooter({ check, sheets, range }: PrintFooterProps) {
   const disabled = isEmpty || task.isRunning;
   return (
     <Footer>
-      {status()}
+      {renderStatus()}
       <Inline align="stretch">
         <Button
           grow
@@ -107,7 +113,7 @@ export function PrintFooter({ check, sheets, range }: PrintFooterProps) {
           body={t("printing.mark.body")}
           confirmLabel={t("printing.mark.confirm")}
           declineLabel={t("printing.mark.decline")}
-          onConfirm={() => markPrinted(bench, open, sent)}
+          onConfirm={() => confirmPrinted(sent)}
           onClose={() => setSent(null)}
         />
       )}

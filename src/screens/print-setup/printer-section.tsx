@@ -50,6 +50,7 @@ export function PrinterSection({ layout }: { layout: Layout }) {
           <CardBody>
             <Select
               label={t("printing.printer")}
+              hint={id === null ? t("printing.choosePrinterHint") : undefined}
               value={id}
               options={[{ value: null, label: t("printing.noPrinter") }, ...options]}
               onChange={choose}

@@ -15,7 +15,7 @@ import { photoIdsOf } from "@/design/needs";
 import { clamp } from "@/drawing/geometry";
 import { cellBox, cellCount, freeCells, NEW_SHEET, toggleCell } from "@/layouts/cells";
 import { labelNumbers, pageCount, type Run } from "@/printing/impose";
-import { RULER_POINTS, sheetPreview } from "@/printing/sheet-preview";
+import { RULER_OVERHANG_POINTS, RULER_POINTS, sheetPreview } from "@/printing/sheet-preview";
 import { useFillEditor } from "@/screens/data-fill/use-fill";
 import { useOpenProject, useProject } from "@/screens/project/use-project";
 import { TOUCH_TARGET } from "@/styles/theme";
@@ -59,7 +59,10 @@ export function SheetPreview({ run, isCounted }: { run: Run; isCounted: boolean 
         <Page
           run={run}
           page={page}
-          point={Math.max(layout.pageWmm / (size.width - RULER_POINTS), layout.pageHmm / tallest)}
+          point={Math.max(
+            layout.pageWmm / (size.width - RULER_POINTS - RULER_OVERHANG_POINTS),
+            layout.pageHmm / tallest,
+          )}
         />
       )}
       {pages > 1 && (
