@@ -8,6 +8,7 @@ const VIEWS = {
   "phone-dark": { viewport: { width: 390, height: 844 }, colorScheme: "dark" },
   narrow: { viewport: { width: 320, height: 568 }, colorScheme: "light" },
   landscape: { viewport: { width: 844, height: 390 }, colorScheme: "dark" },
+  "large-text": { viewport: { width: 390, height: 844 }, colorScheme: "light" },
   tablet: { viewport: { width: 820, height: 1180 }, colorScheme: "light" },
 };
 
@@ -22,6 +23,19 @@ function smallTargets() {
       return width > 0 && Math.min(width, height) < 43.5 && !control.ariaLabel?.startsWith("Cell ");
     })
     .map((control) => control.ariaLabel ?? control.textContent);
+}
+
+/** Runs in the page. Emulates the system font scale, which the browser build does not have. */
+function scaleText(fontScale) {
+  const textElements = document.querySelectorAll(
+    ":is([dir=auto], input, textarea):not([data-scaled])",
+  );
+  for (const element of textElements) {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    element.style.fontSize = `${parseFloat(fontSize) * fontScale}px`;
+    element.style.lineHeight = `${parseFloat(lineHeight) * fontScale}px`;
+    element.dataset.scaled = "true";
+  }
 }
 
 /** Resolves once nothing has moved or changed for a moment. */
@@ -47,6 +61,10 @@ for (const [view, settings] of Object.entries(VIEWS)) {
       let count = 10;
       await tour(app, async (name) => {
         await page.evaluate(settled);
+        if (view === "large-text") {
+          await page.evaluate(scaleText, 2);
+          await page.evaluate(settled);
+        }
         const { violations } = await page.evaluate(() =>
           globalThis.axe.run({ runOnly: ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"] }),
         );

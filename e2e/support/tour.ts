@@ -91,7 +91,9 @@ export async function tour(app, look) {
   await visit("fill-none", "Delete", "Data fill");
   await app.radio("List").click();
   await visit("typed-list", "Type or paste");
-  await app.tap("Back");
+  await app.type({ List: "Lentil soup\nApple sauce" });
+  await visit("add-columns", "Use this list", "Add columns to the label");
+  await app.tap("Close");
   await app.radio("None").click();
   await visit("print-setup", "Back", "Print setup", "Fill the sheet");
   await app.tap("Back", "Back");

@@ -31,7 +31,7 @@ export function Row({ title, detail, before, after, children, opens, onPress, on
     <>
       {before}
       <View style={styles.words}>
-        <Text numberOfLines={2}>{title}</Text>
+        <Text numberOfLines={onPress ? 2 : undefined}>{title}</Text>
         {detail ? (
           <Text size="caption" tone="muted">
             {detail}
