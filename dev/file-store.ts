@@ -1,5 +1,6 @@
 import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
 import type { FileStore } from "@/platform/services";
+import { createTextBlob } from "./text-blob";
 
 /** Where a stand-in keeps its files: a Map in Node, IndexedDB in a browser. */
 interface Blobs {
@@ -44,9 +45,13 @@ export function createBlobFileStore(blobs: Blobs): BlobFileStore {
     read: async (path, encoding) =>
       encoding === "utf8" ? (await readBlob(path)).text() : toBase64(await readBytes(path)),
     writeBytes: (path, bytes) => writeBlob(path, new Blob([new Uint8Array(bytes)])),
-    write: (path, content, encoding) =>
-      writeBlob(path, new Blob([encoding === "utf8" ? content : fromBase64(content)])),
-    append: async (path, text) => writeBlob(path, new Blob([await readBlob(path), text])),
+    write: async (path, content, encoding) =>
+      writeBlob(
+        path,
+        encoding === "utf8" ? await createTextBlob(content) : new Blob([fromBase64(content)]),
+      ),
+    append: async (path, text) =>
+      writeBlob(path, new Blob([await readBlob(path), await createTextBlob(text)])),
     async remove(path) {
       for (const each of [path, ...(await inside(path))]) await blobs.delete(each);
     },

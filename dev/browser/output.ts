@@ -1,5 +1,6 @@
 import type { PrintService, ShareService } from "@/platform/services";
 import type { BlobFileStore } from "../file-store";
+import { createTextBlob } from "../text-blob";
 
 /** `npm run dev` sets this. An exported build is served beside its PDF service. */
 const PDF_URL = process.env.EXPO_PUBLIC_PDF_URL ?? "/pdf";
@@ -8,7 +9,7 @@ export function createPrintStandIn(files: BlobFileStore): PrintService {
   return {
     platform: "android",
     async renderPdf({ html, widthPt, heightPt }, path) {
-      const body = new Blob([html]);
+      const body = await createTextBlob(html);
       const response = await fetch(`${PDF_URL}?width=${widthPt}&height=${heightPt}`, {
         method: "POST",
         body,

@@ -1,4 +1,5 @@
-import { MAX_PHOTO_EDGE_PX, type PhotoPick, type Pickers } from "@/platform/services";
+import { MAX_PHOTO_EDGE_PX, type Pickers } from "@/platform/services";
+import { resizePhoto } from "./resize-photo";
 
 function chooseFile(attributes: { accept?: string; capture?: string }): Promise<File | null> {
   return new Promise((resolve) => {
@@ -18,21 +19,6 @@ function chooseFile(attributes: { accept?: string; capture?: string }): Promise<
   });
 }
 
-async function reduce(file: File): Promise<PhotoPick> {
-  const picture = await createImageBitmap(file);
-  const scale = Math.min(1, MAX_PHOTO_EDGE_PX / Math.max(picture.width, picture.height));
-  const widthPx = Math.max(1, Math.round(picture.width * scale));
-  const heightPx = Math.max(1, Math.round(picture.height * scale));
-  const canvas = Object.assign(document.createElement("canvas"), {
-    width: widthPx,
-    height: heightPx,
-  });
-  canvas.getContext("2d")?.drawImage(picture, 0, 0, widthPx, heightPx);
-  const isJpeg = file.type === "image/jpeg";
-  const [, base64 = ""] = canvas.toDataURL(isJpeg ? "image/jpeg" : "image/png", 0.85).split(",");
-  return { outcome: "picked", photo: { base64, type: isJpeg ? "jpg" : "png", widthPx, heightPx } };
-}
-
 export const pickers: Pickers = {
   async file() {
     const file = await chooseFile({});
@@ -48,7 +34,9 @@ export const pickers: Pickers = {
     const file = await chooseFile(
       source === "camera" ? { accept: "image/*", capture: "environment" } : { accept: "image/*" },
     );
-    return file ? reduce(file).catch(() => ({ outcome: "unreadable" })) : { outcome: "cancelled" };
+    if (!file) return { outcome: "cancelled" };
+    const photo = await resizePhoto(file, MAX_PHOTO_EDGE_PX).catch(() => null);
+    return photo ? { outcome: "picked", photo } : { outcome: "unreadable" };
   },
   interruptedPhoto: async () => ({ outcome: "cancelled" }),
 };

@@ -10,6 +10,7 @@ import { loadGraphics } from "../fonts";
 import { fetchFont } from "./font-assets";
 import { createPrintStandIn, createShareStandIn } from "./output";
 import { pickers } from "./pickers";
+import { resizePhoto } from "./resize-photo";
 
 export async function createBrowserServices(): Promise<Services> {
   const files = createBlobFileStore({ keys: () => keys<string>(), get, set, delete: del });
@@ -18,6 +19,8 @@ export async function createBrowserServices(): Promise<Services> {
     records,
     files,
     pickers,
+    readResizedPhoto: async (path, maxEdgePx) =>
+      (await resizePhoto(await files.readBlob(path), maxEdgePx)).base64,
     print: createPrintStandIn(files),
     share: createShareStandIn(files),
     graphics: await loadGraphics(Skia, fetchFont),

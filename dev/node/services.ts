@@ -21,6 +21,7 @@ export function createNodeServices(graphics: Graphics, platform: PrintPlatform):
     },
     files: createBlobFileStore(new Map()),
     pickers: { file: needsScreen, photo: needsScreen, interruptedPhoto: needsScreen },
+    readResizedPhoto: needsScreen,
     print: { platform, renderPdf: needsScreen, openDialog: needsScreen },
     share: { open: needsScreen },
     graphics,

@@ -1,4 +1,5 @@
 import type { SkCanvas, SkImage, SkPath, SkPicture } from "@shopify/react-native-skia";
+import type { Pace } from "@/base/pace";
 import type { Size } from "./geometry";
 import type { Graphics } from "./graphics";
 import type { GroupMark, ImageMark, Mark, PathMark, TextMark } from "./marks";
@@ -13,7 +14,7 @@ const FILTER_LINEAR = 1;
 /** Decoded photos by id. One that is absent is left blank. */
 export type Images = ReadonlyMap<string, SkImage>;
 
-interface Easel {
+interface PaintContext {
   canvas: SkCanvas;
   graphics: Graphics;
   images: Images;
@@ -25,16 +26,31 @@ export interface Drawing extends Size {
 }
 
 export function recordPicture(drawing: Drawing, graphics: Graphics, images: Images): SkPicture {
-  const { width, height } = drawing;
-  const recorder = graphics.skia.PictureRecorder();
-  const canvas = recorder.beginRecording({
-    x: -width,
-    y: -height,
-    width: width * 3,
-    height: height * 3,
-  });
-  paintMarks({ canvas, graphics, images }, drawing.marks);
+  const { recorder, commands } = beginRecording(drawing, graphics, images);
+  for (const runCommand of commands) runCommand();
   return recorder.finishRecordingAsPicture();
+}
+
+/** Like `recordPicture`, for drawings too large to record within one frame. */
+export async function recordPictureInSlices(
+  drawing: Drawing,
+  graphics: Graphics,
+  images: Images,
+  pace: Pace,
+): Promise<SkPicture> {
+  const { recorder, commands } = beginRecording(drawing, graphics, images);
+  for (const [index, runCommand] of commands.entries()) {
+    runCommand();
+    if (pace.due()) await pace.rest(index / commands.length);
+  }
+  return recorder.finishRecordingAsPicture();
+}
+
+function beginRecording({ width, height, marks }: Drawing, graphics: Graphics, images: Images) {
+  const recorder = graphics.skia.PictureRecorder();
+  const bounds = { x: -width, y: -height, width: width * 3, height: height * 3 };
+  const canvas = recorder.beginRecording(bounds);
+  return { recorder, commands: createDrawCommands({ canvas, graphics, images }, marks) };
 }
 
 /** The drawing stretched over `pixels`, as a PNG in base64. */
@@ -49,7 +65,8 @@ export function renderPng(
   const canvas = surface.getCanvas();
   canvas.clear(graphics.skia.Color("transparent"));
   canvas.scale(pixels.width / drawing.width, pixels.height / drawing.height);
-  paintMarks({ canvas, graphics, images }, drawing.marks);
+  const commands = createDrawCommands({ canvas, graphics, images }, drawing.marks);
+  for (const runCommand of commands) runCommand();
   surface.flush();
   const snapshot = surface.makeImageSnapshot();
   const png = snapshot.encodeToBase64();
@@ -58,13 +75,18 @@ export function renderPng(
   return png;
 }
 
-function paintMarks(easel: Easel, marks: readonly Mark[]): void {
-  for (const mark of marks) {
-    if (mark.kind === "path") paintPath(easel, mark);
-    else if (mark.kind === "text") paintText(easel, mark);
-    else if (mark.kind === "image") paintImage(easel, mark);
-    else paintGroup(easel, mark);
-  }
+/** Flattens `marks` into calls that draw them when run in order. */
+function createDrawCommands(context: PaintContext, marks: readonly Mark[]): (() => void)[] {
+  return marks.flatMap((mark) => {
+    if (mark.kind === "path") return () => paintPath(context, mark);
+    if (mark.kind === "text") return () => paintText(context, mark);
+    if (mark.kind === "image") return () => paintImage(context, mark);
+    return [
+      () => beginGroup(context, mark),
+      ...createDrawCommands(context, mark.marks),
+      () => context.canvas.restore(),
+    ];
+  });
 }
 
 function withPath({ skia }: Graphics, d: string, draw: (path: SkPath) => void): void {
@@ -74,7 +96,7 @@ function withPath({ skia }: Graphics, d: string, draw: (path: SkPath) => void): 
   path.dispose();
 }
 
-function paintPath({ canvas, graphics }: Easel, { d, fill, stroke }: PathMark): void {
+function paintPath({ canvas, graphics }: PaintContext, { d, fill, stroke }: PathMark): void {
   const paint = graphics.skia.Paint();
   withPath(graphics, d, (path) => {
     if (fill) {
@@ -94,7 +116,7 @@ function paintPath({ canvas, graphics }: Easel, { d, fill, stroke }: PathMark): 
   paint.dispose();
 }
 
-function paintText({ canvas, graphics }: Easel, mark: TextMark): void {
+function paintText({ canvas, graphics }: PaintContext, mark: TextMark): void {
   const paragraph = shapeLine(graphics, mark);
   const [line] = paragraph.getLineMetrics();
   const natural = paragraph.getMaxIntrinsicWidth();
@@ -108,21 +130,21 @@ function paintText({ canvas, graphics }: Easel, mark: TextMark): void {
   paragraph.dispose();
 }
 
-function paintImage({ canvas, images }: Easel, { photoId, x, y, width, height }: ImageMark): void {
+function paintImage(
+  { canvas, images }: PaintContext,
+  { photoId, x, y, width, height }: ImageMark,
+): void {
   const image = images.get(photoId);
   if (!image) return;
   const whole = { x: 0, y: 0, width: image.width(), height: image.height() };
   canvas.drawImageRectOptions(image, whole, { x, y, width, height }, FILTER_LINEAR, FILTER_LINEAR);
 }
 
-function paintGroup(easel: Easel, { marks, transform, clip }: GroupMark): void {
-  const { canvas, graphics } = easel;
+function beginGroup({ canvas, graphics }: PaintContext, { transform, clip }: GroupMark): void {
   canvas.save();
   if (transform) {
     const [a, b, c, d, e, f] = transform;
     canvas.concat(graphics.skia.Matrix([a, c, e, b, d, f, 0, 0, 1]));
   }
   if (clip) withPath(graphics, clip, (path) => canvas.clipPath(path, CLIP_INTERSECT, true));
-  paintMarks(easel, marks);
-  canvas.restore();
 }

@@ -8,6 +8,8 @@ export interface Services {
   records: KeyValueStore;
   files: FileStore;
   pickers: Pickers;
+  /** Returns the photo at `path` as base64, scaled to fit `maxEdgePx` off the JavaScript thread. */
+  readResizedPhoto(path: string, maxEdgePx: number): Promise<string>;
   print: PrintService;
   share: ShareService;
   graphics: Graphics;

@@ -4,7 +4,7 @@ import { Cancelled, createPace } from "@/base/pace";
 import { INKS } from "@/drawing/inks";
 import { barcode, element, listFill, numberingFill, project, text } from "../../test/builders";
 import { check, leaves, linesOf, SCENE } from "../../test/jobs";
-import { checkLabels, firstLabels } from "./check";
+import { checkLabels, composeFirstLabels } from "./check";
 import { contentOf } from "./job";
 
 const withText = (content, rest?) => project({ elements: [text(content, [2, 2, 62, 21], rest)] });
@@ -216,7 +216,8 @@ test("the first page is known before the check, and is what the check gives", as
     elements: [text("{a}")],
     fill: listFill([["a", "q"], ...rows], { qtyColumn: "q" }),
   });
-  expect(firstLabels(contentOf(job, 30, SCENE), 29).map((label) => linesOf(label.marks()))).toEqual(
+  const firstLabels = await composeFirstLabels(contentOf(job, 30, SCENE), 29, createPace());
+  expect(firstLabels.map((label) => linesOf(label.marks()))).toEqual(
     (await check(job)).lines.slice(0, 29),
   );
 });

@@ -108,11 +108,16 @@ export async function checkLabels(content: Content, pace: Pace): Promise<Checked
 }
 
 /** The first labels that `checkLabels` will give, to show while it runs. */
-export function firstLabels(content: Content, count: number): Label[] {
+export async function composeFirstLabels(
+  content: Content,
+  count: number,
+  pace: Pace,
+): Promise<Label[]> {
   const checked: Checked = { labels: [], problems: [], blocker: null };
   const rows = Math.min(content.entries.length, PREVIEW_ROWS);
   for (let index = 0; index < rows && checked.labels.length < count; index++) {
     checkEntry(content, index, checked, count);
+    if (pace.due()) await pace.rest(checked.labels.length / count);
   }
   return checked.labels;
 }

@@ -57,9 +57,12 @@ export async function buildDocument(
   const transform = pages.correction && correctionMatrix(pages.correction);
   const painter = createSvgPainter();
 
+  const pageStart = `<div><svg viewBox="0 0 ${round3(block.width * block.mmPerPx)} ${round3(block.height * block.mmPerPx)}">`;
   const pageMarkup: string[] = [];
   for (let page = 0; page < pages.count; page++) {
-    pageMarkup.push(painter.paint([{ kind: "group", transform, marks: pages.marksOf(page) }]));
+    const content = painter.paint([{ kind: "group", transform, marks: pages.marksOf(page) }]);
+    // join() flattens the string now. With `+`, all pages would be flattened in one long task.
+    pageMarkup.push([content, "</svg></div>"].join(""));
     if (pace.due()) await pace.rest(page / pages.count);
   }
   const photoUris = new Map<string, string>();
@@ -70,15 +73,14 @@ export async function buildDocument(
     `div,svg{display:block;overflow:hidden;width:${block.width}px;height:${block.height}px}` +
     `div~div{break-before:page}` +
     `svg{${SYSTEM_TYPE[platform]}}text{white-space:pre}`;
-  const pageStart = `<div><svg viewBox="0 0 ${round3(block.width * block.mmPerPx)} ${round3(block.height * block.mmPerPx)}">`;
-  const pageEnd = "</svg></div>";
   const prefix =
     `<!DOCTYPE html><html><head><meta charset="utf-8"><title>${escapeText(pages.title)}</title>` +
     `<style>${style}</style></head><body>${pageStart}<defs>${painter.definitions(photoUris)}</defs>`;
   const chunks: PrintChunk[] = [];
   for (let start = 0; start < pages.count; start += MAX_PAGES_PER_CHUNK) {
-    const body = pageMarkup.slice(start, start + MAX_PAGES_PER_CHUNK).join(pageEnd + pageStart);
-    chunks.push({ html: `${prefix}${body}${pageEnd}</body></html>`, widthPt, heightPt });
+    const [firstPage, ...otherPages] = pageMarkup.slice(start, start + MAX_PAGES_PER_CHUNK);
+    const html = `${[prefix + firstPage, ...otherPages].join(pageStart)}</body></html>`;
+    chunks.push({ html, widthPt, heightPt });
   }
   return { title: pages.title, pageCount: pages.count, chunks };
 }

@@ -1,9 +1,11 @@
 import { z } from "zod";
 import { createPace } from "@/base/pace";
 import { linesSchema, type ListTable, listTableSchema } from "@/fill/schema";
+import type { FileStore } from "@/platform/services";
 
 const TABLE_VERSION = 1;
 const ROWS_PER_LINE = 500;
+const LINES_PER_WRITE = 10;
 
 const headSchema = listTableSchema
   .omit({ rows: true })
@@ -19,11 +21,17 @@ export async function rowBatches(rows: string[][], pace = createPace()): Promise
   return batches;
 }
 
-/** JSON Lines: a head, then the rows in batches. */
-export async function encodeTable({ rows, above, source }: ListTable): Promise<string> {
+/** Writes `table` as JSON Lines: a header, then the rows in batches. File writes block the thread. */
+export async function writeTable(files: FileStore, path: string, table: ListTable): Promise<void> {
+  const { rows, above, source } = table;
   const pace = createPace();
-  const head = JSON.stringify({ version: TABLE_VERSION, rowCount: rows.length, above, source });
-  return [head, ...(await rowBatches(rows, pace))].join("\n");
+  const batches = await rowBatches(rows, pace);
+  const header = JSON.stringify({ version: TABLE_VERSION, rowCount: rows.length, above, source });
+  await files.write(path, header, "utf8");
+  for (let start = 0; start < batches.length; start += LINES_PER_WRITE) {
+    if (pace.due()) await pace.rest(start / batches.length);
+    await files.append(path, `\n${batches.slice(start, start + LINES_PER_WRITE).join("\n")}`);
+  }
 }
 
 /** Throws for a file that is damaged or cut short. */

@@ -15,7 +15,7 @@ import {
   type Records,
   type StoredProject,
 } from "./records";
-import { decodeTable, encodeTable } from "./table-file";
+import { decodeTable, writeTable } from "./table-file";
 
 /** In columns, and in characters to a column. */
 const SAMPLE_SIZE = 100;
@@ -98,9 +98,9 @@ export async function openVault({ records: store, files, newId }: StorageService
     const tables = [...unwritten];
     // First, because it is how a user makes room in a full store.
     await removeGone("projects", records);
-    const wanted = new Set(tables.length > 0 ? filesOf(records) : []);
+    const referencedPaths = new Set(tables.length > 0 ? filesOf(records) : []);
     for (const [path, table] of tables) {
-      if (wanted.has(path)) await files.write(path, await encodeTable(table), "utf8");
+      if (referencedPaths.has(path)) await writeTable(files, path, table);
       unwritten.delete(path);
     }
     for (const kind of KINDS) await writeChanged(kind, records);

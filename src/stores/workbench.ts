@@ -7,15 +7,14 @@ import { createMeasure, shapedWidth } from "@/drawing/measure";
 import type { Services } from "@/platform/services";
 import { openVault } from "@/storage/vault";
 import { createLibrary, type Library } from "./library";
-import { createImageCache, type LoadImages } from "./photo-images";
+import { createImageLoaders, type ImageLoaders } from "./photo-images";
 
 /** The running app's state and services, which every action takes. */
-export interface Workbench {
+export interface Workbench extends ImageLoaders {
   services: Services;
   library: Library;
   ads: AdRules;
   measure: MeasureText;
-  loadImages: LoadImages;
   /** Two PDFs made at once hang the phone's renderer. */
   renderQueue: ReturnType<typeof createQueue>;
 }
@@ -35,7 +34,7 @@ export async function openWorkbench(services: Services): Promise<Workbench> {
       },
     }),
     measure: createMeasure(shapedWidth(services.graphics)),
-    loadImages: createImageCache(services, (id) => library.store.getState().photos.get(id)),
+    ...createImageLoaders(services, (id) => library.store.getState().photos.get(id)),
     renderQueue: createQueue(),
   };
 }

@@ -30,7 +30,7 @@ test("a wide design fed narrow edge first is turned, and nothing is cut", async 
   const { pdf, document } = await print(
     project({ layoutId: "single-54x25", pageTurned: true, elements: [dot(2, 2), dot(52, 20)] }),
   );
-  expect(document).toMatchObject({ widthPt: 71, heightPt: 153 });
+  expect(document.chunks[0]).toMatchObject({ widthPt: 71, heightPt: 153 });
   const paper = await paperOf(pdf);
   expect([paper.centreNear(23, 2, 3), paper.centreNear(5, 52, 3)]).toEqual([
     near(23, 2),

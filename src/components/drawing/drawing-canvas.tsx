@@ -1,34 +1,44 @@
 import { Canvas, Group, Picture } from "@shopify/react-native-skia";
-import { useMemo } from "react";
+import { useCallback, useEffect } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import type { Pace } from "@/base/pace";
+import { useComputed } from "@/components/hooks/use-computed";
 import { useSize } from "@/components/hooks/use-size";
 import { useWorkbench } from "@/components/hooks/use-workbench";
 import { boxOf, contain, inset } from "@/drawing/geometry";
-import { type Drawing, recordPicture } from "@/drawing/skia-painter";
+import { type Drawing, recordPictureInSlices } from "@/drawing/skia-painter";
 import { radius, space } from "@/styles/theme";
-import { useImages } from "./use-images";
 
 interface DrawingProps {
   drawing: Drawing;
   photoIds?: readonly string[];
 }
 
+interface DrawingCanvasProps extends DrawingProps {
+  width: number;
+  onDrawn?: () => void;
+}
+
 /** A live Skia view of a drawing, `width` points wide. */
-export function DrawingCanvas({ drawing, photoIds, width }: DrawingProps & { width: number }) {
-  const { graphics } = useWorkbench().services;
-  const images = useImages(photoIds);
-  const picture = useMemo(
-    () => recordPicture(drawing, graphics, images),
-    [drawing, graphics, images],
+export function DrawingCanvas({ drawing, photoIds, width, onDrawn }: DrawingCanvasProps) {
+  const { services, loadImages } = useWorkbench();
+  const recordDrawing = useCallback(
+    async (pace: Pace) =>
+      recordPictureInSlices(drawing, services.graphics, await loadImages(photoIds ?? []), pace),
+    [drawing, photoIds, services, loadImages],
   );
+  const { current, latest: picture } = useComputed(recordDrawing);
+  useEffect(() => {
+    if (picture) onDrawn?.();
+  }, [picture, onDrawn]);
   const scale = width / drawing.width;
   return (
-    <Canvas style={{ width, height: drawing.height * scale }}>
-      <Group transform={[{ scale }]}>
-        <Picture picture={picture} />
-      </Group>
-    </Canvas>
+    <View aria-busy={!current}>
+      <Canvas style={{ width, height: drawing.height * scale }}>
+        <Group transform={[{ scale }]}>{picture && <Picture picture={picture} />}</Group>
+      </Canvas>
+    </View>
   );
 }
 

@@ -18,8 +18,11 @@ interface ThumbnailProps extends Size {
 const pictures = new WeakMap<object, string>();
 const inTurn = createQueue();
 
-async function paint({ services, loadImages }: Workbench, props: ThumbnailProps): Promise<string> {
-  const images = await loadImages(props.photoIds ?? []);
+async function renderThumbnail(
+  { services, loadThumbnailImages }: Workbench,
+  props: ThumbnailProps,
+): Promise<string> {
+  const images = await loadThumbnailImages(props.photoIds ?? []);
   const drawing = props.draw();
   const { width, height } = contain(drawing, boxOf(props));
   const pixels = {
@@ -37,7 +40,7 @@ export function Thumbnail(props: ThumbnailProps) {
   const { of, width, height, tint } = props;
   const bench = useWorkbench();
   const [uri, setUri] = useState(() => pictures.get(of));
-  const paintNow = useEffectEvent(() => paint(bench, props));
+  const paintNow = useEffectEvent(() => renderThumbnail(bench, props));
 
   useEffect(() => {
     let isWanted = true;

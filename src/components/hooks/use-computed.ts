@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { startTransition, useEffect, useState } from "react";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 import { Cancelled, createPace, type Pace } from "@/base/pace";
 
@@ -29,7 +29,8 @@ export function useComputed<Result>(work: Work<Result> | null): Computed<Result>
       .rest(0)
       .then(() => work(pace))
       .then(
-        (result) => !signal.aborted && setDone({ work, result }),
+        // A transition lets React render the result in slices too.
+        (result) => !signal.aborted && startTransition(() => setDone({ work, result })),
         (error: unknown) => !(error instanceof Cancelled) && setCrash({ error }),
       );
     return () => controller.abort();

@@ -3,6 +3,7 @@ import { selectionAsync } from "expo-haptics";
 import { getLocales } from "expo-localization";
 import { regionOf } from "@/base/region";
 import type { Services } from "@/platform/services";
+import { readResizedPhoto } from "./encode-photo";
 import { files } from "./files";
 import { createGraphics } from "./graphics";
 import { pickers } from "./pickers";
@@ -15,6 +16,7 @@ export function createDeviceServices(): Services {
     records,
     files,
     pickers,
+    readResizedPhoto,
     print,
     share,
     graphics: createGraphics(),

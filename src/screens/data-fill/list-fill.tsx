@@ -6,6 +6,7 @@ import { useStore } from "zustand";
 import { useTask } from "@/components/hooks/use-task";
 import { useWorkbench } from "@/components/hooks/use-workbench";
 import { Button } from "@/components/ui/button";
+import { Deferred } from "@/components/ui/deferred";
 import { Column } from "@/components/ui/flow";
 import { Notice } from "@/components/ui/notice";
 import { TaskStatus } from "@/components/ui/progress";
@@ -71,7 +72,7 @@ export function ListFill({ findings }: { findings: ReactNode }) {
         <ReplacedListNotice />
       </Column>
       {list && (
-        <>
+        <Deferred>
           {placeholders.length === 0 ? <AddColumnsOffer list={list} /> : findings}
           <Section title={list.fileName || t("fill.list.typedName")}>
             <Card>
@@ -99,7 +100,7 @@ export function ListFill({ findings }: { findings: ReactNode }) {
             </Card>
           </Section>
           <ListUse list={list} />
-        </>
+        </Deferred>
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -29,7 +29,8 @@ function useEntry(entries: Entries, index: number): Entry | null {
 }
 
 export function useShownLabel(): ShownLabel {
-  const entries = useEntries();
+  // Deferred, because the fill changes while Data fill covers the Editor.
+  const entries = useDeferredValue(useEntries());
   const needs = useNeeds();
   const work = useCallback((pace: Pace) => surveyEntries(entries, needs, pace), [entries, needs]);
   const survey = useComputed(work).latest ?? UNSURVEYED;

@@ -1,11 +1,14 @@
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { Pace } from "@/base/pace";
+import { useComputed } from "@/components/hooks/use-computed";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { Scroll } from "@/components/ui/scroll";
 import { Section } from "@/components/ui/section";
+import type { Label } from "@/design/compose";
 import { cellCount } from "@/layouts/cells";
-import { firstLabels } from "@/printing/check";
+import { composeFirstLabels } from "@/printing/check";
 import { narrowRun, type PrintRange } from "@/printing/impose";
 import { PlainCopies } from "@/screens/data-fill/copies-field";
 import { CheckSummary } from "@/screens/project/check-summary";
@@ -18,19 +21,27 @@ import { SheetPreview } from "./sheet-preview";
 import { LeftoverOffer, SheetSection } from "./sheet-section";
 import { useSheets } from "./use-sheets";
 
+const NO_LABELS: Label[] = [];
+
 export function PrintSetupScreen() {
   const { t } = useTranslation();
   const layout = useLayout();
   const content = useContent();
-  const check = useCheck(content);
+  const [isPreviewDrawn, setPreviewDrawn] = useState(false);
+  // A check of more than one page waits, so that it does not slow the first page's preview.
+  const check = useCheck(content, isPreviewDrawn || content.entries.length <= cellCount(layout));
   const goTo = useGoTo();
   const hasDeselectedRows =
     content.fill.mode === "list" && Boolean(content.fill.list?.unchosen.length);
   const [range, setRange] = useState<PrintRange | null>(null);
 
   // The first page shows at once, however long the whole check takes.
-  const firstPage = useMemo(() => firstLabels(content, cellCount(layout)), [content, layout]);
-  const labels = check.current?.labels ?? firstPage;
+  const composeFirstPage = useCallback(
+    (pace: Pace) => composeFirstLabels(content, cellCount(layout), pace),
+    [content, layout],
+  );
+  const firstLabels = useComputed(composeFirstPage).latest;
+  const labels = check.current?.labels ?? firstLabels ?? NO_LABELS;
   const { sheets, rememberFirstSheet } = useSheets(range);
   const whole = useMemo(() => ({ labels, sheets }), [labels, sheets]);
   const run = useMemo(() => narrowRun(whole, range), [whole, range]);
@@ -38,24 +49,32 @@ export function PrintSetupScreen() {
   return (
     <Screen title={t("printing.title")}>
       <Scroll>
-        {check.latest && <CheckSummary checked={check.latest} />}
-        {hasDeselectedRows && (
-          <Notice
-            status="accent"
-            body={t("fill.list.someRows")}
-            action={{ label: t("fill.list.chooseRows"), onPress: () => goTo("rows") }}
-          />
+        {firstLabels && (
+          <>
+            {check.latest && <CheckSummary checked={check.latest} />}
+            {hasDeselectedRows && (
+              <Notice
+                status="accent"
+                body={t("fill.list.someRows")}
+                action={{ label: t("fill.list.chooseRows"), onPress: () => goTo("rows") }}
+              />
+            )}
+            <LeftoverOffer />
+            <SheetPreview
+              run={run}
+              isCounted={check.current !== undefined}
+              onDrawn={() => setPreviewDrawn(true)}
+            />
+            <SheetSection />
+            {content.fill.mode === "none" && (
+              <Section title={t("fill.copies")}>
+                <PlainCopies />
+              </Section>
+            )}
+            <PrinterSection layout={sheets.layout} />
+            {labels.length > 0 && <MoreWays whole={whole} range={range} onRange={setRange} />}
+          </>
         )}
-        <LeftoverOffer />
-        <SheetPreview run={run} isCounted={check.current !== undefined} />
-        <SheetSection />
-        {content.fill.mode === "none" && (
-          <Section title={t("fill.copies")}>
-            <PlainCopies />
-          </Section>
-        )}
-        <PrinterSection layout={sheets.layout} />
-        {labels.length > 0 && <MoreWays whole={whole} range={range} onRange={setRange} />}
       </Scroll>
       <PrintFooter check={check} sheets={sheets} range={range} onMarkPrinted={rememberFirstSheet} />
     </Screen>

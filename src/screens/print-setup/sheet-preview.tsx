@@ -1,6 +1,6 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -21,17 +21,25 @@ import { useOpenProject, useProject } from "@/screens/project/use-project";
 import { TOUCH_TARGET } from "@/styles/theme";
 import { useColors } from "@/styles/use-colors";
 
-/** `isCounted` is false while only the first page is known. */
-export function SheetPreview({ run, isCounted }: { run: Run; isCounted: boolean }) {
+interface SheetPreviewProps {
+  run: Run;
+  /** False while only the first page is known. */
+  isCounted: boolean;
+  onDrawn(): void;
+}
+
+export function SheetPreview({ run, isCounted, onDrawn }: SheetPreviewProps) {
   const { t } = useTranslation();
   const { setFill } = useFillEditor();
   const isPlain = useProject(({ fill }) => fill.mode === "none");
-  const [size, onLayout] = useSize();
+  const [measuredSize, onLayout] = useSize();
+  // Deferred, so that React mounts the page and its cell targets in short tasks.
+  const size = useDeferredValue(measuredSize);
   const tallest = Math.max(420, useWindowDimensions().height * 0.62);
-  const [wanted, setPage] = useState(0);
+  const [requestedPage, setPage] = useState(0);
   const { layout, firstCells } = run.sheets;
   const pages = pageCount(run);
-  const page = clamp(wanted, 0, Math.max(0, pages - 1));
+  const page = clamp(requestedPage, 0, Math.max(0, pages - 1));
   const counts = {
     labels: t("printing.labels", { count: run.labels.length }),
     pages: t("printing.pages", { count: pages }),
@@ -59,6 +67,7 @@ export function SheetPreview({ run, isCounted }: { run: Run; isCounted: boolean 
         <Page
           run={run}
           page={page}
+          onDrawn={onDrawn}
           point={Math.max(
             layout.pageWmm / (size.width - RULER_POINTS - RULER_OVERHANG_POINTS),
             layout.pageHmm / tallest,
@@ -94,14 +103,13 @@ function takesMarks({ sheets, skipped }: Run, page: number): boolean {
   return page === 0 && !skipped?.pages && cellCount(sheets.layout) > 1;
 }
 
-interface PageProps {
-  run: Run;
+interface PageProps extends Pick<SheetPreviewProps, "run" | "onDrawn"> {
   page: number;
   /** Millimetres to a screen point. */
   point: number;
 }
 
-function Page({ run, page, point }: PageProps) {
+function Page({ run, page, point, onDrawn }: PageProps) {
   const { measure } = useWorkbench();
   const design = useProject((project) => project.design);
   const rulerColor = useColors().muted;
@@ -113,6 +121,7 @@ function Page({ run, page, point }: PageProps) {
     <View style={styles.page}>
       <DrawingCanvas
         drawing={drawing}
+        onDrawn={onDrawn}
         photoIds={photoIdsOf(design)}
         width={drawing.width / point}
       />
@@ -122,7 +131,7 @@ function Page({ run, page, point }: PageProps) {
 }
 
 /** Skia has nothing for a finger or a screen reader to find, so a view lies over each cell. */
-function CellTargets({ run, point }: Omit<PageProps, "page">) {
+function CellTargets({ run, point }: Pick<PageProps, "run" | "point">) {
   const { t } = useTranslation();
   const { edit } = useOpenProject();
   const { layout, firstCells } = run.sheets;

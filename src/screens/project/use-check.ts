@@ -11,9 +11,13 @@ export interface Check extends Computed<Checked> {
 }
 
 /** Checks every label behind the screen, and again whenever the content changes while it is in front. */
-export function useCheck(content: Content): Check {
+export function useCheck(content: Content, isEnabled = true): Check {
   const [isStopped, setStopped] = useState(false);
   const isFocused = useIsFocused();
   const work = useCallback((pace: Pace) => checkLabels(content, pace), [content]);
-  return { ...useComputed(isFocused && !isStopped ? work : null), isStopped, setStopped };
+  return {
+    ...useComputed(isEnabled && isFocused && !isStopped ? work : null),
+    isStopped,
+    setStopped,
+  };
 }

@@ -57,7 +57,7 @@ export function ProjectsScreen() {
 
 function ProjectList() {
   const { t } = useTranslation();
-  const projects = useLibrary((state) => state.projects);
+  const projects = useDeferredValue(useLibrary((state) => state.projects));
   const [typed, setTyped] = useState("");
   const query = useDeferredValue(typed);
   const found = listProjects(projects.values(), query);
