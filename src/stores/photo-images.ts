@@ -8,7 +8,7 @@ const MAX_DECODED = 8;
 const THUMBNAIL_EDGE_PX = 200;
 
 /** A photo that cannot be read or decoded is absent from the result. */
-export type LoadImages = (photoIds: readonly string[]) => Promise<Images>;
+type LoadImages = (photoIds: readonly string[]) => Promise<Images>;
 
 export interface ImageLoaders {
   loadImages: LoadImages;

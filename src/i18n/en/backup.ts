@@ -14,7 +14,7 @@ export const backup = {
   },
   restore: {
     title: "Restore",
-    body: "You see what a backup would change before anything does. Nothing is deleted, and newer work on this phone is kept.",
+    body: "You see what a backup would change before anything does. Projects that it lacks, and newer work on this phone, are kept.",
     action: "Pick a backup file",
     reading: "Reading the backup",
     working: "Restoring",
