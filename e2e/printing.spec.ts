@@ -144,19 +144,22 @@ test.describe("after a job that skipped 4 cells is marked as printed", () => {
     await app.tap("Print setup", "Print", "Mark as printed");
   });
 
-  test("the next print starts on a new sheet", async ({ app }) => {
+  test("a new sheet is offered", async ({ app }) => {
+    await app.tap("Start on a new sheet");
     await expect(app.checkbox("Cell 1, label 1")).toBeVisible();
   });
 
-  test("a reprinted page holds the same labels as before", async ({ app }) => {
+  test("a reprinted page holds the same labels after reopening", async ({ app }) => {
+    await app.tap("Back", "Print setup");
+    await app.sees("70 labels on 3 pages");
     await app.radio("Pages").click();
     await app.type({ From: 2, To: 2 });
     expect((await (await app.sharePdf()).words())[0]).toBe("27");
   });
 
-  test("reprinting a full page keeps the offer of the last sheet", async ({ app }) => {
+  test("reprinting the first page keeps the offer of the last sheet", async ({ app }) => {
     await app.radio("Pages").click();
-    await app.type({ From: 2, To: 2 });
+    await app.type({ To: 1 });
     await app.tap("Print", "Mark as printed");
     await app.sees("16 labels are left on your last sheet");
   });

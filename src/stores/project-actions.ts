@@ -65,22 +65,25 @@ export function deleteForever({ library }: Workbench, ids: string[]): Promise<vo
   return library.tidy();
 }
 
-/** Clears the project's used cells, and records what is left of the last sheet of `run`. */
+/** Sets `printedAt` and records what is left of the last sheet of `run`, which is null for earlier pages. */
 export function markPrinted(
   { library, services, ads }: Workbench,
   open: OpenProject,
-  run: Run,
+  run: Run | null,
 ): void {
   const printedAt = services.now().toISOString();
-  open.edit((project) => ({ ...project, ...NEW_SHEET, printedAt }));
+  open.edit((project) => ({ ...project, printedAt }));
   open.flush();
   const { layoutId, printerId } = open.store.getState().project;
-  const usedCells = usedAfter(run);
-  const startedOnUsedSheet = run.sheets.firstCells.length < cellCount(run.sheets.layout);
-  // A run on plain paper, or on whole new sheets, leaves the recorded sheet as it was.
-  if (!run.sheets.cutLines && (usedCells.length > 0 || startedOnUsedSheet)) {
-    library.put("leftovers", [{ id: layoutId, usedCells, printedAt }]);
+  if (run && changesLeftover(run)) {
+    library.put("leftovers", [{ id: layoutId, usedCells: usedAfter(run), printedAt }]);
   }
   if (printerId !== null) library.prefer({ lastPrinterId: printerId });
   ads.markedPrinted();
+}
+
+/** A run on plain paper, or on whole new sheets, leaves the recorded partly used sheet as it was. */
+function changesLeftover(run: Run): boolean {
+  const { cutLines, firstCells, layout } = run.sheets;
+  return !cutLines && (usedAfter(run).length > 0 || firstCells.length < cellCount(layout));
 }

@@ -24,6 +24,9 @@ export const printing = {
   sections: { sheet: "Layout", printer: "Calibration", more: "More ways to print" },
   skipFirst: "Skip first",
   newSheet: "Use a new sheet",
+  stillSkipped_one: "{{count}} label is still skipped, as in your last print.",
+  stillSkipped_other: "{{count}} labels are still skipped, as in your last print.",
+  startOnNewSheet: "Start on a new sheet",
   leftover: {
     title_one: "{{count}} label is left on your last sheet",
     title_other: "{{count}} labels are left on your last sheet",
@@ -109,6 +112,7 @@ export const printing = {
     "hidden-by-barcode": "A barcode hides part of a text or an icon. Move one of them.",
     "spreadsheet-error":
       "'{{value}}' looks like a spreadsheet's error or a number that it shortened, and prints as it is.",
+    "empty-text": "Every column in one of the texts is empty, so that text prints blank.",
     "empty-design": "The label is blank. Add a text or another element in the Editor.",
     "unused-number":
       "The label has no {number}, so all labels are the same. Add it in the Editor, or choose None in Data fill.",

@@ -12,14 +12,14 @@ import { pageCount, type PrintRange, type Run } from "@/printing/impose";
 import { ShareImageSheet } from "./share-image-sheet";
 
 interface MoreWaysProps {
-  whole: Run;
+  fullRun: Run;
   range: PrintRange | null;
   onRange(range: PrintRange | null): void;
 }
 
 export function MoreWays(props: MoreWaysProps) {
   const { t } = useTranslation();
-  const { labels } = props.whole;
+  const { labels } = props.fullRun;
   const [isSharing, setSharing] = useState(false);
   return (
     <Section title={t("printing.sections.more")}>
@@ -37,9 +37,9 @@ export function MoreWays(props: MoreWaysProps) {
   );
 }
 
-function RangeFields({ whole, range, onRange }: MoreWaysProps) {
+function RangeFields({ fullRun, range, onRange }: MoreWaysProps) {
   const { t } = useTranslation();
-  const last = { pages: pageCount(whole), labels: whole.labels.length };
+  const last = { pages: pageCount(fullRun), labels: fullRun.labels.length };
   return (
     <CardBody>
       <Field

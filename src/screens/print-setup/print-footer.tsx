@@ -15,7 +15,7 @@ import { Text } from "@/components/ui/text";
 import { outputFailure } from "@/i18n/failure-messages";
 import { paperName } from "@/i18n/layout-words";
 import { pageSize } from "@/layouts/paper";
-import { narrowRun, type PrintRange, type Run } from "@/printing/impose";
+import { narrowRun, pageCount, type PrintRange, type Run } from "@/printing/impose";
 import type { Sheets } from "@/printing/job";
 import type { Check } from "@/screens/project/use-check";
 import { useEntries, useOpenProject } from "@/screens/project/use-project";
@@ -29,10 +29,9 @@ interface PrintFooterProps {
   check: Check;
   sheets: Sheets;
   range: PrintRange | null;
-  onMarkPrinted(): void;
 }
 
-export function PrintFooter({ check, sheets, range, onMarkPrinted }: PrintFooterProps) {
+export function PrintFooter({ check, sheets, range }: PrintFooterProps) {
   const { t } = useTranslation();
   const bench = useWorkbench();
   const open = useOpenProject();
@@ -50,11 +49,6 @@ export function PrintFooter({ check, sheets, range, onMarkPrinted }: PrintFooter
     const run = narrowRun({ labels: fresh.labels, sheets }, range);
     if ((await way(bench, labelPages(bench, project, run), stageOf(pace, 0.2, 1))) === "sent")
       setSent(run);
-  }
-
-  function confirmPrinted(run: Run) {
-    onMarkPrinted();
-    markPrinted(bench, open, run);
   }
 
   function renderStatus() {
@@ -86,6 +80,7 @@ export function PrintFooter({ check, sheets, range, onMarkPrinted }: PrintFooter
     );
   }
 
+  const includesLastSheet = range?.of !== "pages" || range.to >= pageCount({ labels, sheets });
   const disabled = isEmpty || task.isRunning;
   return (
     <Footer>
@@ -113,7 +108,7 @@ export function PrintFooter({ check, sheets, range, onMarkPrinted }: PrintFooter
           body={t("printing.mark.body")}
           confirmLabel={t("printing.mark.confirm")}
           declineLabel={t("printing.mark.decline")}
-          onConfirm={() => confirmPrinted(sent)}
+          onConfirm={() => markPrinted(bench, open, includesLastSheet ? sent : null)}
           onClose={() => setSent(null)}
         />
       )}

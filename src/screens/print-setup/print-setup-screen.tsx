@@ -10,21 +10,22 @@ import type { Label } from "@/design/compose";
 import { cellCount } from "@/layouts/cells";
 import { composeFirstLabels } from "@/printing/check";
 import { narrowRun, type PrintRange } from "@/printing/impose";
+import { sheetsOf } from "@/printing/job";
 import { PlainCopies } from "@/screens/data-fill/copies-field";
 import { CheckSummary } from "@/screens/project/check-summary";
 import { useCheck } from "@/screens/project/use-check";
-import { useContent, useGoTo, useLayout } from "@/screens/project/use-project";
+import { useContent, useGoTo, useLayout, useProject } from "@/screens/project/use-project";
 import { MoreWays } from "./more-ways";
 import { PrintFooter } from "./print-footer";
 import { PrinterSection } from "./printer-section";
 import { SheetPreview } from "./sheet-preview";
-import { LeftoverOffer, SheetSection } from "./sheet-section";
-import { useSheets } from "./use-sheets";
+import { LeftoverOffer, NewSheetOffer, SheetSection } from "./sheet-section";
 
 const NO_LABELS: Label[] = [];
 
 export function PrintSetupScreen() {
   const { t } = useTranslation();
+  const project = useProject((current) => current);
   const layout = useLayout();
   const content = useContent();
   const [isPreviewDrawn, setPreviewDrawn] = useState(false);
@@ -42,9 +43,9 @@ export function PrintSetupScreen() {
   );
   const firstLabels = useComputed(composeFirstPage).latest;
   const labels = check.current?.labels ?? firstLabels ?? NO_LABELS;
-  const { sheets, rememberFirstSheet } = useSheets(range);
-  const whole = useMemo(() => ({ labels, sheets }), [labels, sheets]);
-  const run = useMemo(() => narrowRun(whole, range), [whole, range]);
+  const sheets = useMemo(() => sheetsOf(project, layout), [project, layout]);
+  const fullRun = useMemo(() => ({ labels, sheets }), [labels, sheets]);
+  const run = useMemo(() => narrowRun(fullRun, range), [fullRun, range]);
 
   return (
     <Screen title={t("printing.title")}>
@@ -59,6 +60,7 @@ export function PrintSetupScreen() {
                 action={{ label: t("fill.list.chooseRows"), onPress: () => goTo("rows") }}
               />
             )}
+            <NewSheetOffer key={project.printedAt} />
             <LeftoverOffer />
             <SheetPreview
               run={run}
@@ -72,11 +74,11 @@ export function PrintSetupScreen() {
               </Section>
             )}
             <PrinterSection layout={sheets.layout} />
-            {labels.length > 0 && <MoreWays whole={whole} range={range} onRange={setRange} />}
+            {labels.length > 0 && <MoreWays fullRun={fullRun} range={range} onRange={setRange} />}
           </>
         )}
       </Scroll>
-      <PrintFooter check={check} sheets={sheets} range={range} onMarkPrinted={rememberFirstSheet} />
+      <PrintFooter check={check} sheets={sheets} range={range} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useLibrary } from "@/components/hooks/use-workbench";
 import { Button } from "@/components/ui/button";
@@ -91,6 +92,30 @@ export function LeftoverOffer() {
       status="accent"
       title={t("printing.leftover.title", { count: left.length })}
       action={action}
+    />
+  );
+}
+
+/**
+ * Offers to clear the used cells of a printed project, until the user changes them. They are not
+ * cleared automatically, because that would shift the labels on every page of a reprint.
+ */
+export function NewSheetOffer() {
+  const { t } = useTranslation();
+  const { edit } = useOpenProject();
+  const layout = useLayout();
+  const isPrinted = useProject((project) => project.printedAt !== null);
+  const usedCount = useProject((project) => cellCount(layout) - freeCells(layout, project).length);
+  const [initialUsedCount] = useState(usedCount);
+  if (!isPrinted || usedCount === 0 || usedCount !== initialUsedCount) return null;
+  return (
+    <Notice
+      status="warning"
+      body={t("printing.stillSkipped", { count: usedCount })}
+      action={{
+        label: t("printing.startOnNewSheet"),
+        onPress: () => edit((project) => ({ ...project, ...NEW_SHEET })),
+      }}
     />
   );
 }
