@@ -21,6 +21,9 @@ const BASELINE = 0.95;
 /** What a spreadsheet exports for a failed formula, or for a long number that it rounded. */
 const SPREADSHEET_ERROR = /#(?:N\/A|NAME\?|(?:REF|VALUE|NUM|DIV\/0)!)|\d[.,]\d{1,15}E\+\d\d/;
 
+/** One or two empty values may be optional fields. This many, as in an address, are missing data. */
+const MIN_PLACEHOLDERS_FOR_EMPTY_WARNING = 3;
+
 /** What composing needs to know of the world. */
 export interface Scene {
   measure: MeasureText;
@@ -37,6 +40,7 @@ export type Flaw =
   | { kind: "covered-barcode" }
   | { kind: "hidden-by-barcode" }
   | { kind: "spreadsheet-error"; value: string }
+  | { kind: "empty-text" }
   | { kind: "empty-design" }
   | { kind: "off-label" }
   | { kind: "missing-picture" };
@@ -91,6 +95,7 @@ function compileTextElement(
   measure: MeasureText,
 ): (values: Values) => Part {
   const fillText = compileText(element.text);
+  const mustHaveContent = placeholdersIn(element.text).length >= MIN_PLACEHOLDERS_FOR_EMPTY_WARNING;
   const inkKey = element.colorMapping === null ? null : keyOf(element.colorMapping);
   return (values) => {
     const text = fillText(values.placeholder);
@@ -98,6 +103,7 @@ function compileTextElement(
     const ink = inkName ? inkNamed(inkName) : element.color;
     const part = letteredPart(element, text, ink ?? element.color, measure);
     if (inkName && !ink) part.flaws = [...part.flaws, { kind: "unknown-ink", value: inkName }];
+    if (mustHaveContent && text === "") part.flaws = [...part.flaws, { kind: "empty-text" }];
     const errorValue = SPREADSHEET_ERROR.exec(text)?.[0];
     if (errorValue && !element.text.includes(errorValue)) {
       part.flaws = [...part.flaws, { kind: "spreadsheet-error", value: errorValue }];

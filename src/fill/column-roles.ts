@@ -2,16 +2,20 @@ import { braced, keyOf } from "./placeholders";
 
 /** Header patterns of common English exports. The first match wins, so specific ones come first. */
 const ROLE_PATTERNS = [
-  ["contact", /\b(e ?mail|phone|web|phonetic)\b/],
+  ["other", /\b(e ?mail|phone|web|phonetic|cost|qty|quantity|class)\b/],
   ["firstName", /\b(first|given|fore) ?name$/],
   ["lastName", /\b(last|family|sur) ?name$/],
-  ["street2", /\b(flat|apt|apartment|suite|(address|street)( line)? ?2)$/],
-  ["street", /\b(street|address)( line)? ?1?$/],
+  ["street1", /\b(street|address)( line)? ?1$/],
+  ["street2", /\b(flat|apt|apartment|suite|extended address|(address|street)( line)? ?2)$/],
+  ["street3", /\b(po box|(address|street)( line)? ?3)$/],
+  ["street", /\b(street|address)$/],
+  ["country", /\bcountry$/],
   ["city", /\b(city|town)$/],
-  ["state", /\b(state|province|county)$/],
+  ["state", /\b(state|province|county|region)$/],
   ["postcode", /\b(zip|zip ?code|post(al)? ?code)$/],
   ["price", /\bprice$/],
-  ["barcode", /\b(barcode|ean|ean ?13|upc|gtin|isbn|sku|code|(order|tracking)( id| number)?)$/],
+  ["barcode", /\b(barcode|ean|ean ?13|upc|gtin|isbn|tracking( id| number| code)?)$/],
+  ["identifier", /\b(sku|order( id| number)?)$|^((product|item) )?code$/],
   ["name", /^((full|display|ship|shipping|recipient|customer|product|item) )?name$/],
   ["name", /^(product|item|recipient|customer|pupil|student|guest)$/],
 ] as const;

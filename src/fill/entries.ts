@@ -75,11 +75,11 @@ export function entriesOf(fill: Fill, needs: Needs, freeCellCount: number): Entr
       general: needs.placeholders.map(unmapped),
     };
   }
-  const general = needs.placeholders
+  const jobFindings = needs.placeholders
     .filter((name) => keyOf(name) !== NUMBER_PLACEHOLDER)
     .map(unmapped);
   if (needs.placeholders.length === 0)
-    general.push({ row: null, finding: { kind: "unused-number" } });
+    jobFindings.push({ row: null, finding: { kind: "unused-number" } });
   return {
     length: fill.numbering.count,
     at: (index) => ({
@@ -88,7 +88,7 @@ export function entriesOf(fill: Fill, needs: Needs, freeCellCount: number): Entr
       copies: fill.copies,
       findings: NONE,
     }),
-    general,
+    general: jobFindings,
   };
 }
 

@@ -74,3 +74,18 @@ export function withMapping(list: List, placeholder: string, column: string): Li
   );
   return { ...list, mapping: Object.fromEntries([...others, [placeholder, column]]) };
 }
+
+/**
+ * Returns the list to offer back after `next` replaces `current`; `kept` is the one on offer so far.
+ * A typed or corrected list outranks an unchanged file, which the user can pick again.
+ */
+export function chooseListToKeep(current: List | null, next: List, kept: List | null): List | null {
+  // Editing a typed list, or parsing the same text with another delimiter, replaces nothing.
+  const isSameList =
+    current?.fileName === next.fileName && (next.fileName === "" || current.source === next.source);
+  return isSameList || (hasUserEdits(kept) && !hasUserEdits(current)) ? kept : current;
+}
+
+function hasUserEdits(list: List | null): boolean {
+  return list !== null && (list.fileName === "" || list.source === null);
+}

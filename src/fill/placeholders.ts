@@ -40,6 +40,7 @@ export function compileText(text: string): (valueOf: ValueOf) => string {
       let endsWithEmptyValue = false;
       for (const { key, typed, after } of slots) {
         const value = valueOf(key) ?? typed;
+        if (value === "" && after.startsWith(",") && !line.endsWith(", ")) line = line.trimEnd();
         line += value === "" ? trimLeadingSeparator(after, line) : value + after;
         endsWithEmptyValue = value === "" && after === "";
       }

@@ -98,6 +98,23 @@ describe("reading a file", () => {
       [["Phone"], ["+16035550100"]],
     ],
     ["a total below one column", "Name\nAda\nBo\nTotal: 2", [["Name"], ["Ada"], ["Bo"]]],
+    [
+      "addresses without a header",
+      "Ada,9 Elm St\nBo,4 Quay",
+      [
+        ["A", "B"],
+        ["Ada", "9 Elm St"],
+        ["Bo", "4 Quay"],
+      ],
+    ],
+    [
+      "a year as a column name",
+      "Name,2026\nAda,3",
+      [
+        ["Name", "2026"],
+        ["Ada", "3"],
+      ],
+    ],
     ["accents saved as two characters", "a\nJo\u0308rg", [["a"], ["Jörg"]]],
     [
       "a title of several lines",

@@ -4,7 +4,7 @@ import { cutAtHeader, listText } from "./list-edits";
 import { keyOf } from "./placeholders";
 import { type Delimiter, DELIMITERS, type List, MAX_COLUMNS, MAX_LIST_BYTES } from "./schema";
 import { DELIMITER_CHARACTERS, type QuoteError, splitLines } from "./split-lines";
-import { findHeaderRow, hasColumnName, knownNames } from "./table-shape";
+import { findHeaderRow, hasEvidentHeader, knownNames, startsWithDigit } from "./table-shape";
 
 export type ListRefusal =
   | { kind: "too-large" | "no-rows" | "workbook" | "not-a-list" | "too-wide" }
@@ -87,11 +87,9 @@ export async function readList(
   if (quoteError) throw new ListRefused(quoteError);
   if (lines.some((cells) => cells.length > MAX_COLUMNS))
     throw new ListRefused({ kind: "too-wide" });
-  const expectsHeader = hasHeader ?? !isAnotherHeaderlessExport(lines, context);
-  const table = cutAtHeader(
-    lines,
-    expectsHeader ? findHeaderRow(lines, expectedNames(context)) : 0,
-  );
+  const headerRow = findHeaderRow(lines, expectedNames(context));
+  const expectsHeader = hasHeader ?? (headerRow !== 1 || !isHeaderless(lines, context));
+  const table = cutAtHeader(lines, expectsHeader ? headerRow : 0);
   if (table.rows.length === 0) throw new ListRefused({ kind: "no-rows" });
   // A headerless list has letters as column names, which mean nothing in a list with a header.
   const settings = previous?.headerRow === 0 && expectsHeader ? null : previous;
@@ -105,10 +103,26 @@ export async function readList(
   };
 }
 
-/** Whether the user marked the previous file as headerless and `lines` has no evident header either. */
-function isAnotherHeaderlessExport(lines: string[][], { previous }: ReadContext): boolean {
-  if (!previous || previous.fileName === "" || previous.headerRow > 0) return false;
-  return !hasColumnName(lines[0] ?? [], []);
+/**
+ * A file is headerless if its first line is no evident header, and either the previous file had
+ * none or that line has a number where the second line has one.
+ */
+function isHeaderless(lines: string[][], context: ReadContext): boolean {
+  const { previous } = context;
+  const wasHeaderless = previous?.headerRow === 0 && previous.fileName !== "";
+  // A placeholder may be named after the first row, from before the header was switched off.
+  const previousFirstRow = wasHeaderless ? (previous.rows[0] ?? []).map(keyOf) : [];
+  const columnNames = [...expectedNames(context)].filter(
+    (name) => !previousFirstRow.includes(name),
+  );
+  if (hasEvidentHeader(lines, columnNames)) return false;
+  const [firstLine = [], secondLine = []] = lines;
+  return (
+    wasHeaderless ||
+    firstLine.some(
+      (cell, index) => startsWithDigit(cell) && startsWithDigit(secondLine[index] ?? ""),
+    )
+  );
 }
 
 /** Converts line endings to "\n" and the text to NFC, and removes zero-width and end-of-file marks. */

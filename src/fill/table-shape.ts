@@ -6,6 +6,7 @@ export const EDGE_LINES = 20;
 
 const SAMPLE_LINES = 200;
 const FIGURE = /^[^\p{L}]*\d[^\p{L}\d]*$/u;
+const SURNAME_OR_COLUMN_NAME = /^(price|street|guest)$/i;
 const SUM_WORD =
   /^((grand |sub-?)?totals?( (students|pupils|guests|people|members|contacts|orders|items|labels|rows|records))?|sum|count|summe|gesamt|totaal|totale)\s?:?$/i;
 const TOTAL_WITH_NUMBER = /^total ?[:=] ?\d/i;
@@ -63,13 +64,27 @@ export function findHeaderRow(lines: string[][], known: ReadonlySet<string>): nu
   return header.row;
 }
 
-/** Whether a cell names one of `placeholders` or a common column, such as "First name" or "Zip". */
-export function hasColumnName(cells: readonly string[], placeholders: readonly string[]): boolean {
-  const placeholderKeys = new Set(placeholders.filter((name) => name.length > 1).map(keyOf));
+/** Whether `cell` names one of `placeholders` or a common column, such as "First name" or "Zip". */
+export function isColumnName(cell: string, placeholders: readonly string[]): boolean {
+  const key = keyOf(cell);
+  if (key.length > 1 && placeholders.some((name) => keyOf(name) === key)) return true;
   // Longer phrases, such as "Kansas City" or "12 High Street", may be data.
-  const isCommonName = (cell: string) =>
-    /^\s*[a-z]+([ _]name)?\s*$/i.test(cell) && getColumnRole(cell) !== undefined;
-  return knownNames(cells, placeholderKeys) > 0 || cells.some(isCommonName);
+  return /^[a-z]+([ _]name)?$/.test(key) && getColumnRole(key) !== undefined;
+}
+
+/** Whether the first of `lines` has a column name, or has no numbers while the second does. */
+export function hasEvidentHeader(lines: string[][], placeholders: readonly string[]): boolean {
+  const [firstLine = [], secondLine = []] = lines;
+  const nonSurnames = firstLine.filter(
+    (cell, index) => index === 0 || !SURNAME_OR_COLUMN_NAME.test(cell.trim()),
+  );
+  if (nonSurnames.some((cell) => isColumnName(cell, placeholders))) return true;
+  const isAllText = firstLine.every((cell) => cell !== "" && !startsWithDigit(cell));
+  return firstLine.length > 1 && isAllText && secondLine.some(startsWithDigit);
+}
+
+export function startsWithDigit(cell: string): boolean {
+  return /^\s*\d/.test(cell);
 }
 
 function isTitle({ cells, filled }: Line, next: string[] | undefined, usual: number): boolean {

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { createPace } from "@/base/pace";
 import { pickedFile } from "../../test/builders";
 import { mappedIndex } from "./columns";
-import { listText } from "./list-edits";
+import { chooseListToKeep, listText } from "./list-edits";
 import { readListFile } from "./read-list";
 import { withChoice } from "./row-choice";
 import { readTypedList, startsWithHeader } from "./typed-list";
@@ -16,14 +16,13 @@ const createContext = (previous = null) => ({
 test("a comma is part of a name", async () => {
   const list = await readTypedList("Lee, Bo\nHale, Al", false, createContext());
   expect(list.rows).toEqual([["Lee, Bo"], ["Hale, Al"]]);
-  expect(listText(list)).toBe("Lee, Bo\nHale, Al");
 });
 
 test("the only column fills the only placeholder", async () => {
   expect(mappedIndex(await readTypedList("Ada\nBo", false, createContext()), "Kind")).toBe(0);
 });
 
-test("that mapping does not override a later file's column of the same name", async () => {
+test("a typed list's mapping does not override a later file's column of the same name", async () => {
   const typed = await readTypedList("Ada\nBo", false, createContext());
   const list = await readListFile(pickedFile(",Kind\n1,Ada\n2,Bo"), createContext(typed));
   expect(mappedIndex(list, "Kind")).toBe(1);
@@ -32,6 +31,24 @@ test("that mapping does not override a later file's column of the same name", as
 test("pasted CSV with a header is split at its commas", async () => {
   const list = await readTypedList("Name,City\nAda,Bath", true, createContext());
   expect(list.rows).toEqual([["Ada", "Bath"]]);
+});
+
+test("names typed over pasted CSV are not split at commas", async () => {
+  const pasted = await readTypedList("Name,City\nAda,Bath", true, createContext());
+  const list = await readTypedList("Lee, Bo", false, createContext(pasted));
+  expect(list.rows).toEqual([["Lee, Bo"]]);
+});
+
+test("the text is returned unchanged for editing", async () => {
+  const list = await readTypedList("Lee, Bo\nHale, Al", false, createContext());
+  expect(listText(list)).toBe("Lee, Bo\nHale, Al");
+});
+
+test("a replaced typed list stays on offer after a second file is picked", async () => {
+  const typed = await readTypedList("Ada", false, createContext());
+  const firstFile = await readListFile(pickedFile("Kind\nBo", "1.csv"), createContext());
+  const secondFile = await readListFile(pickedFile("Kind\nCy", "2.csv"), createContext());
+  expect(chooseListToKeep(firstFile, secondFile, typed)).toBe(typed);
 });
 
 test("a deselected name stays deselected when the list is edited", async () => {
@@ -45,6 +62,8 @@ test.each([
   ["Kind\nAda", true],
   ["Name\tClass\nAda\t3B", true],
   ["Name,City\nAda,Bath", true],
+  ["Artikel\tMenge\nTee\t2", true],
+  ["Vincent\tPrice\nBo\tNg", false],
   ["Ada\tQuill\nBo\tNg", false],
   ["Ada\t12 High Street\nBo\t4 Quay", false],
   ["Ada\tada@mail.example\nBo\tbo@mail.example", false],

@@ -1,10 +1,10 @@
 import { TextEncoder } from "@exodus/bytes/encoding-lite.js";
-import { rowNumber } from "./list-edits";
+import { listText, rowNumber } from "./list-edits";
 import { ListRefused, normalizeText, type ReadContext, readList } from "./read-list";
 import { isChosen, withChoice } from "./row-choice";
 import { type Delimiter, type List, MAX_LIST_BYTES } from "./schema";
 import { DELIMITER_CHARACTERS } from "./split-lines";
-import { hasColumnName } from "./table-shape";
+import { hasEvidentHeader, isColumnName } from "./table-shape";
 
 /** Reads one name per line, cells copied from a spreadsheet, or pasted CSV that has a header. */
 export async function readTypedList(
@@ -16,7 +16,8 @@ export async function readTypedList(
     throw new ListRefused({ kind: "too-large" });
   }
   const edited = context.previous?.fileName === "" ? context.previous : null;
-  const delimiter = detectDelimiter(text, context.placeholders) ?? edited?.delimiter ?? "tab";
+  const keepsDelimiter = edited !== null && getFirstLine(listText(edited)) === getFirstLine(text);
+  const delimiter = keepsDelimiter ? edited.delimiter : detectDelimiter(text, context.placeholders);
   const source = normalizeText(text);
   const list = await readList({ fileName: "", source, delimiter, hasHeader }, context);
   return mapSingleColumn(edited ? copyRowChoices(edited, list) : list, context.placeholders);
@@ -27,17 +28,22 @@ export function getFirstLine(text: string): string {
 }
 
 export function startsWithHeader(text: string, placeholders: readonly string[]): boolean {
-  const delimiter = DELIMITER_CHARACTERS[detectDelimiter(text, placeholders) ?? "tab"];
-  return hasColumnName(getFirstLine(text).split(delimiter), placeholders);
+  const delimiter = DELIMITER_CHARACTERS[detectDelimiter(text, placeholders)];
+  const firstLines = text
+    .trimStart()
+    .split("\n", 2)
+    .map((line) => line.split(delimiter));
+  return hasEvidentHeader(firstLines, placeholders);
 }
 
 /** A comma may be part of a name, so it only counts if it separates two column names. */
-function detectDelimiter(text: string, placeholders: readonly string[]): Delimiter | undefined {
+function detectDelimiter(text: string, placeholders: readonly string[]): Delimiter {
   if (text.includes("\t")) return "tab";
-  return (["comma", "semicolon"] as const).find((delimiter) => {
+  const detected = (["comma", "semicolon"] as const).find((delimiter) => {
     const cells = getFirstLine(text).split(DELIMITER_CHARACTERS[delimiter]);
-    return cells.filter((cell) => hasColumnName([cell], placeholders)).length >= 2;
+    return cells.filter((cell) => isColumnName(cell, placeholders)).length >= 2;
   });
+  return detected ?? "tab";
 }
 
 /** Maps the label's only placeholder to the list's only column. */

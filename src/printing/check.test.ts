@@ -49,6 +49,12 @@ describe("lists", () => {
     ["an empty field leaves no hole", "{a}\n{b}\n{c}", "a,b,c\nAnn, ,Boston", ["Ann", "Boston"]],
     ["a byte-order mark spoils no header", "{Barcode}", "\ufeffBarcode,Name\n12,Tea", ["12"]],
     ["an empty first field leaves no comma", "{a}, {b} {c}", "a,b,c\n,TX,733", ["TX 733"]],
+    [
+      "an empty field leaves no space before a comma",
+      "{a} {b}, {c}",
+      "a,b,c\nQuay,,Bath",
+      ["Quay, Bath"],
+    ],
     ["empty last fields leave no comma", "{a}, {b} {c}", "a,b,c\nAustin,,", ["Austin"]],
     ["a line of empty fields and commas is dropped", "{a}\n{b}, {c}", "a,b,c\nBo,,", ["Bo"]],
     ["a postcode keeps its zero", "{zip}", "zip\n03301", ["03301"]],
@@ -107,6 +113,12 @@ describe("lists", () => {
       ]);
     },
   );
+
+  test("a row with an order number but no address gets a warning", async () => {
+    const elements = [text("{a}\n{b}\n{c}"), text("{order}", [40, 2, 20, 8])];
+    const { problems } = await check(project({ elements }), "order,a,b,c\n1,x,y,z\n1,,,\n2,x,y,z");
+    expect(problems).toMatchObject([{ row: 3, kind: "empty-text" }]);
+  });
 
   test("a column picks each row's ink", async () => {
     const { labels, problems } = await check(

@@ -32,6 +32,7 @@ const SEVERITY: Record<Finding["kind"], Severity> = {
   "covered-barcode": "warning",
   "hidden-by-barcode": "warning",
   "spreadsheet-error": "warning",
+  "empty-text": "warning",
   "empty-design": "warning",
   "off-label": "warning",
   "missing-picture": "warning",

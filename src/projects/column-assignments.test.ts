@@ -18,6 +18,13 @@ function fillTemplate(templateId, headers, cells = headers.map(() => "x")) {
 
 test.each([
   ["price", "Name,Price,Barcode", ["{Name}", "{Price}", "{Barcode}"]],
+  ["price", "Name,SKU,Cost Price,Price,EAN", ["{Name}", "{Price}", "{EAN}"]],
+  ["cable", "Name", ["{Name}", "12 V power", "{Name}", "12 V power"]],
+  [
+    "returnAddress",
+    "Name,Street,Address1,Address2,Address3,Country",
+    ["{Name}", "{Address1}\n{Address2}\n{Address3}\n{Country}"],
+  ],
   ["school", "Class,Surname,First name", ["{First name} {Surname}", "{Class}"]],
   ["school", "Vorname,Klasse", ["{Vorname}", "Class 3B"]],
   [
@@ -37,7 +44,10 @@ test("shipping columns are preferred to billing columns", () => {
   );
 });
 
-test("a retail barcode takes the symbology of the list's first value", () => {
-  const elements = fillTemplate("price", ["Name", "EAN"], ["Tea", "4006381333931"]);
-  expect(elements.at(-1).symbology).toBe("EAN13");
+test.each([
+  ["4006381333931", "EAN13"],
+  ["SKU-000001", "CODE128"],
+])("a UPC-A element filled with %s becomes %s", (value, expectedSymbology) => {
+  const elements = fillTemplate("price", ["Name", "Code"], ["Tea", value]);
+  expect(elements.at(-1).symbology).toBe(expectedSymbology);
 });

@@ -1,4 +1,4 @@
-import { isRetail } from "@/barcodes/symbology";
+import { isRetail, type Symbology } from "@/barcodes/symbology";
 import { findRetailSymbology } from "@/barcodes/validate";
 import type { Design, Element, ElementOf } from "@/design/schema";
 import { findColumns, formatPlaceholders } from "@/fill/column-roles";
@@ -6,12 +6,12 @@ import { keyOf } from "@/fill/placeholders";
 import type { List } from "@/fill/schema";
 import { EDGE_LINES, linesWithContent } from "@/fill/table-shape";
 
-/** More would not fit a label, nor a text's length limit. */
+/** Keeps the placeholders within the label and `MAX_TEXT_LENGTH`. */
 export const MAX_COLUMNS_PER_TEXT = 20;
 
 const FALLBACK_COLUMN_COUNT = 5;
 const PRICE_TEXT = /^\D?\d+[.,]\d\d ?\D?$/;
-const ADDRESS_ROLES = ["street", "street2", "city", "state", "postcode"] as const;
+const ROLES_AFTER_STREET = ["street2", "street3", "city", "state", "postcode", "country"] as const;
 
 export type FillableElement = ElementOf<"text"> | ElementOf<"barcode">;
 
@@ -40,14 +40,16 @@ export function suggestAssignments(design: Design, list: List): ColumnAssignment
   }
 
   const barcode = design.elements.find((element) => element.kind === "barcode");
-  assignColumns(barcode, findColumns(headers, ["barcode"]));
+  assignColumns(barcode, findColumns(headers, ["barcode", "identifier"]).slice(0, 1));
   const priceText = texts.find(({ text }) => PRICE_TEXT.test(text));
   assignColumns(priceText, findColumns(headers, ["price"]));
 
   const titleText = texts.find((text) => text !== priceText);
   const fullName = findColumns(headers, ["name"]);
   const name = fullName.length > 0 ? fullName : findColumns(headers, ["firstName", "lastName"]);
-  const address = findColumns(headers, ADDRESS_ROLES);
+  // A "Street" column next to "Address 1" repeats the numbered lines.
+  const street = findColumns(headers, ["street1", "street"]).slice(0, 1);
+  const address = [...street, ...findColumns(headers, ROLES_AFTER_STREET)];
   const multilineText =
     texts.length === 1 ? titleText : texts.find(({ text }) => text.includes("\n"));
   const fallbackCount =
@@ -57,6 +59,14 @@ export function suggestAssignments(design: Design, list: List): ColumnAssignment
   assignColumns(multilineText, address);
 
   for (const element of texts.filter(({ id }) => !assignments.has(id))) {
+    // The two halves of a cable tag take the same columns.
+    const duplicate = texts.find(
+      (other) => other.text === element.text && assignments.has(other.id),
+    );
+    if (duplicate) {
+      assignments.set(element.id, assignments.get(duplicate.id)!);
+      continue;
+    }
     // "Class 3B" takes the column "Class".
     const firstWord = keyOf(element.text).split(" ")[0];
     assignColumns(
@@ -80,11 +90,15 @@ export function applyAssignments(
     if (indexes[0] === undefined || !isFillable(element)) return element;
     const placeholders = formatPlaceholders(indexes.flatMap((index) => list.headers[index] ?? []));
     if (element.kind === "text") return { ...element, text: placeholders };
-    // A template's UPC-A becomes an EAN-13 if that is what the list holds.
-    const firstValue = firstRow?.cells[indexes[0]] ?? "";
-    const detected = isRetail(element.symbology) ? findRetailSymbology(firstValue) : undefined;
-    return { ...element, value: placeholders, symbology: detected ?? element.symbology };
+    const symbology = chooseSymbology(element.symbology, firstRow?.cells[indexes[0]] ?? "");
+    return { ...element, value: placeholders, symbology };
   }
 
   return { ...design, elements: design.elements.map(applyToElement) };
+}
+
+/** Replaces a retail symbology that cannot encode `value` with one that can. */
+function chooseSymbology(current: Symbology, value: string): Symbology {
+  if (!isRetail(current)) return current;
+  return /^[a-z]/i.test(value) ? "CODE128" : (findRetailSymbology(value) ?? current);
 }

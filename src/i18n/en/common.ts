@@ -17,7 +17,7 @@ export const common = {
   decrease: "Decrease {{label}}",
   increase: "Increase {{label}}",
   tabs: { projects: "Projects", layouts: "Layouts", printers: "Printers" },
-  units: { mm: "mm", in: "in", pt: "pt" },
+  units: { mm: "mm", in: "in" },
   length: "{{value}} {{unit}}",
   size: "{{width}} × {{height}} {{unit}}",
   enterNumber: "Enter a number from {{min}} to {{max}}",

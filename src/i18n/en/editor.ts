@@ -119,6 +119,7 @@ export const editor = {
     "covered-barcode": "Covers a barcode",
     "hidden-by-barcode": "Under a barcode",
     "spreadsheet-error": "Damaged value",
+    "empty-text": "No data",
     "empty-design": "Blank label",
     "off-label": "Off the label",
     "missing-picture": "Picture missing",

@@ -87,7 +87,8 @@ function AddColumnsSheet({ list, onClose }: { list: List; onClose(): void }) {
 
 /** Returns the project's design, with an empty text added if it has none to receive columns. */
 function useDesignWithText(): Design {
-  const [textId] = useState(useWorkbench().services.newId);
+  const { newId } = useWorkbench().services;
+  const [textId] = useState(() => newId());
   const design = useProject((project) => project.design);
   if (design.elements.some((element) => element.kind === "text")) return design;
   return addElement(design, createElement(design, textId, { kind: "text", text: "" }));

@@ -1,5 +1,6 @@
 import type { Pace } from "@/base/pace";
 import { designNeeds } from "@/design/needs";
+import { chooseListToKeep } from "@/fill/list-edits";
 import type { ReadContext } from "@/fill/read-list";
 import type { Fill, List } from "@/fill/schema";
 import { withFill, withListEdit } from "@/projects/project-fill";
@@ -18,20 +19,21 @@ export function useFillEditor(): FillEditor {
   const { edit, store } = useOpenProject();
   const setFill = (change: Partial<Fill>) => edit((project) => withFill(project, change));
 
-  function replaceList(list: List | null) {
-    if (!list) return;
-    const previous = store.getState().project.fill.list;
-    // Editing a typed list, or parsing the same text with another delimiter, replaces nothing.
-    const isSameList =
-      previous?.fileName === list.fileName &&
-      (list.fileName === "" || previous.source === list.source);
-    if (!isSameList) store.setState({ replacedList: previous });
+  function replaceList(list: List) {
+    const { project, replacedList } = store.getState();
+    store.setState({ replacedList: chooseListToKeep(project.fill.list, list, replacedList) });
     setFill({ mode: "list", list });
+  }
+
+  function restoreReplacedList() {
+    const { project, replacedList } = store.getState();
+    store.setState({ replacedList: project.fill.list });
+    setFill({ list: replacedList });
   }
 
   return {
     setFill,
-    restoreReplacedList: () => replaceList(store.getState().replacedList),
+    restoreReplacedList,
     editList: (change) => edit((project) => withListEdit(project, change)),
     async loadList(read, pace) {
       const { design, fill } = store.getState().project;
@@ -41,7 +43,7 @@ export function useFillEditor(): FillEditor {
         pace,
       });
       await pace.rest(1);
-      replaceList(list);
+      if (list) replaceList(list);
     },
   };
 }
