@@ -52,7 +52,8 @@ export function createComposer(design: Design, scene: Scene): Composer {
     sharedFlaws.push(...prepared.flaws);
     const { placeholders, inkColumns } = elementNeeds(prepared.element);
     if (placeholders.length + inkColumns.length > 0) {
-      layers.push(varying.push(prepared) - 1);
+      layers.push(varying.length);
+      varying.push(prepared);
       continue;
     }
     const part = prepared.makePart(NO_VALUES);
@@ -61,7 +62,9 @@ export function createComposer(design: Design, scene: Scene): Composer {
     if (typeof run === "object") run.marks.push(prepared.draw(part));
     else layers.push({ kind: "group", marks: [prepared.draw(part)], repeated: true });
   }
-  const spills = design.elements.some((element) => isOutsideLabelBox(design, footprint(element)));
+  const needsClip = design.elements.some((element) =>
+    isOutsideLabelBox(design, footprint(element)),
+  );
   const clip = rectPath(labelBox(design));
 
   function label(values: Values): Label {
@@ -72,7 +75,7 @@ export function createComposer(design: Design, scene: Scene): Composer {
         const marks = layers.map((layer) =>
           typeof layer === "number" ? varying[layer]!.draw(parts[layer]!) : layer,
         );
-        return spills ? [{ kind: "group", marks, clip }] : marks;
+        return needsClip ? [{ kind: "group", marks, clip }] : marks;
       },
     };
   }

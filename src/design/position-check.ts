@@ -72,9 +72,9 @@ export function overlapsBarcode(
 /** Photos, lines and filled shapes may bleed over the edge on purpose, so they never count. */
 function isClippedByLabel(design: Design, element: Element, box: Box): boolean {
   const isOutline = element.kind === "rect" && !element.filled;
-  const mustBeWhole =
+  const mustNotBeClipped =
     isOutline || "sizePt" in element || element.kind === "barcode" || element.kind === "icon";
-  if (!mustBeWhole) return false;
+  if (!mustNotBeClipped) return false;
   if (design.shape === "rect") return isOutsideLabelBox(design, box);
   return !isInsideEllipse(box, inset(labelBox(design), -TOLERANCE_MM));
 }

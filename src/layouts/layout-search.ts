@@ -36,6 +36,7 @@ type Ranked = LayoutMatch & { rank: number };
 
 function splitWords(text: string): string[] {
   return text
+    .replace(/(\d)[ -]?up\b/, "$1")
     .split(/\s+/)
     .map(compact)
     .filter((word) => word !== "" && !FILLER.has(word));

@@ -50,6 +50,7 @@ describe("the catalogue", () => {
     ["a4 65", "a4-65"],
     ["L7160-100", "a4-21"],
     ["Avery Template 5160 Easy Peel", "letter-30"],
+    ["30-up", "letter-30"],
     ["05160", "letter-30"],
     ["5160/8160", "letter-30"],
     ["HERMA Nr. 4677", "a4-21"],

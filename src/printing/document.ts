@@ -62,7 +62,7 @@ export async function buildDocument(
   for (let page = 0; page < pages.count; page++) {
     const content = painter.paint([{ kind: "group", transform, marks: pages.marksOf(page) }]);
     // join() flattens the string now. With `+`, all pages would be flattened in one long task.
-    pageMarkup.push([content, "</svg></div>"].join(""));
+    pageMarkup.push([pageStart, content, "</svg></div>"].join(""));
     if (pace.due()) await pace.rest(page / pages.count);
   }
   const photoUris = new Map<string, string>();
@@ -73,13 +73,14 @@ export async function buildDocument(
     `div,svg{display:block;overflow:hidden;width:${block.width}px;height:${block.height}px}` +
     `div~div{break-before:page}` +
     `svg{${SYSTEM_TYPE[platform]}}text{white-space:pre}`;
-  const prefix =
-    `<!DOCTYPE html><html><head><meta charset="utf-8"><title>${escapeText(pages.title)}</title>` +
-    `<style>${style}</style></head><body>${pageStart}<defs>${painter.definitions(photoUris)}</defs>`;
+  const head = `<head><meta charset="utf-8"><title>${escapeText(pages.title)}</title><style>${style}</style></head>`;
+  const definitions = `<defs>${painter.definitions(photoUris)}</defs>`;
   const chunks: PrintChunk[] = [];
   for (let start = 0; start < pages.count; start += MAX_PAGES_PER_CHUNK) {
-    const [firstPage, ...otherPages] = pageMarkup.slice(start, start + MAX_PAGES_PER_CHUNK);
-    const html = `${[prefix + firstPage, ...otherPages].join(pageStart)}</body></html>`;
+    const chunkPages = pageMarkup.slice(start, start + MAX_PAGES_PER_CHUNK);
+    // The definitions go inside the first page's SVG, where they take no space.
+    chunkPages[0] = pageStart + definitions + chunkPages[0]!.slice(pageStart.length);
+    const html = `<!DOCTYPE html><html>${head}<body>${chunkPages.join("")}</body></html>`;
     chunks.push({ html, widthPt, heightPt });
   }
   return { title: pages.title, pageCount: pages.count, chunks };

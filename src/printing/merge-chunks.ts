@@ -72,19 +72,20 @@ function allocateRefs(
   return targetRefs;
 }
 
+function getDictEntry(stream: PDFRawStream, key: string): PDFObject | undefined {
+  return stream.dict.lookup(PDFName.of(key));
+}
+
 function isImage(object: PDFObject | undefined): object is PDFRawStream {
-  return (
-    object instanceof PDFRawStream && object.dict.get(PDFName.of("Subtype")) === PDFName.of("Image")
-  );
+  return object instanceof PDFRawStream && getDictEntry(object, "Subtype") === PDFName.of("Image");
 }
 
 /** Compares the width, the encoded pixels and the transparency mask. */
 function areImagesEqual(first: PDFRawStream, second: PDFRawStream): boolean {
-  const lookUpBoth = (key: string) =>
-    [first, second].map(({ dict }) => dict.lookup(PDFName.of(key)));
-  const [firstWidth, secondWidth] = lookUpBoth("Width").map(String);
-  const [firstMask, secondMask] = lookUpBoth("SMask");
-  if (firstWidth !== secondWidth || !areBytesEqual(first.contents, second.contents)) return false;
+  if (String(getDictEntry(first, "Width")) !== String(getDictEntry(second, "Width"))) return false;
+  if (!areBytesEqual(first.contents, second.contents)) return false;
+  const firstMask = getDictEntry(first, "SMask");
+  const secondMask = getDictEntry(second, "SMask");
   return isImage(firstMask) && isImage(secondMask)
     ? areImagesEqual(firstMask, secondMask)
     : firstMask === secondMask;

@@ -136,6 +136,6 @@ function applyStep(project: Project, { fillMode, design, ...layoutFields }: Step
   const restored = changesLayout ? { ...project, ...layoutFields, design } : { ...project, design };
   // Inserting {number} turns numbering on and vice versa, so the two are undone together.
   const togglesNumber = hasNumberPlaceholder(design) !== hasNumberPlaceholder(project.design);
-  const togglesNumbering = fillMode === "numbering" || project.fill.mode === "numbering";
-  return togglesNumber && togglesNumbering ? withFill(restored, { mode: fillMode }) : restored;
+  const involvesNumbering = fillMode === "numbering" || project.fill.mode === "numbering";
+  return togglesNumber && involvesNumbering ? withFill(restored, { mode: fillMode }) : restored;
 }

@@ -3,13 +3,22 @@ import { barcode, element, logoPng, numberingFill, photo, project, text } from "
 import { scan } from "../scan";
 import { print } from "./press";
 
-test("5,000 barcode labels on a roll produce 5,000 pages", async () => {
-  const elements = [barcode("CODE128", "{number}", [4, 4, 45, 16])];
-  const { pdf } = await print(
-    project({ layoutId: "single-54x25", elements, fill: numberingFill(5000) }),
-  );
-  expect(pdf.pages).toBe(5000);
-  expect(await scan(await pdf.png(5000))).toMatchObject([{ text: "5000" }]);
+describe("5,000 barcode labels on a roll", () => {
+  let pdf;
+  beforeAll(async () => {
+    const elements = [barcode("CODE128", "{number}", [4, 4, 45, 16])];
+    ({ pdf } = await print(
+      project({ layoutId: "single-54x25", elements, fill: numberingFill(5000) }),
+    ));
+  });
+
+  test("produce 5,000 pages", () => {
+    expect(pdf.pages).toBe(5000);
+  });
+
+  test("end with a barcode that scans", async () => {
+    expect(await scan(await pdf.png(5000))).toMatchObject([{ text: "5000" }]);
+  });
 });
 
 describe("a PDF merged from three chunks", () => {

@@ -34,7 +34,7 @@ export function DrawingCanvas({ drawing, photoIds, width, onDrawn }: DrawingCanv
   }, [picture, onDrawn]);
   const scale = width / drawing.width;
   return (
-    <View aria-busy={!current}>
+    <View testID={current ? "drawing-ready" : "drawing-pending"}>
       <Canvas style={{ width, height: drawing.height * scale }}>
         <Group transform={[{ scale }]}>{picture && <Picture picture={picture} />}</Group>
       </Canvas>

@@ -40,7 +40,7 @@ export function Thumbnail(props: ThumbnailProps) {
   const { of, width, height, tint } = props;
   const bench = useWorkbench();
   const [uri, setUri] = useState(() => pictures.get(of));
-  const paintNow = useEffectEvent(() => renderThumbnail(bench, props));
+  const renderCurrentThumbnail = useEffectEvent(() => renderThumbnail(bench, props));
 
   useEffect(() => {
     let isWanted = true;
@@ -48,7 +48,7 @@ export function Thumbnail(props: ThumbnailProps) {
       if (!isWanted) return;
       if (!pictures.has(of)) {
         await new Promise<void>((resolve) => setTimeout(resolve, 0));
-        if (isWanted) pictures.set(of, await paintNow());
+        if (isWanted) pictures.set(of, await renderCurrentThumbnail());
       }
       if (isWanted) setUri(pictures.get(of));
     }

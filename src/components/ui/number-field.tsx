@@ -46,7 +46,7 @@ export function NumberField({
 }: NumberFieldProps) {
   const { t } = useTranslation();
   const [draft, setDraft] = useState<Draft | null>(null);
-  const typed = draft && Math.abs(draft.emittedValue - value) < 1e-6 ? draft : null;
+  const activeDraft = draft && Math.abs(draft.emittedValue - value) < 1e-6 ? draft : null;
   const { label } = field;
 
   function handleTextChange(text: string) {
@@ -58,7 +58,7 @@ export function NumberField({
       number >= min - slack &&
       number <= max + slack &&
       (decimals > 0 || Number.isInteger(number));
-    const initialValue = typed?.initialValue ?? value;
+    const initialValue = activeDraft?.initialValue ?? value;
     const emittedValue = isValid ? clamp(number, min, max) : initialValue;
     setDraft({ text, isValid, initialValue, emittedValue });
     if (emittedValue !== value) onChange(emittedValue);
@@ -70,12 +70,12 @@ export function NumberField({
   }
 
   const limits = { min: formatNumber(min, decimals), max: formatNumber(max, decimals) };
-  const isWrong = typed && !typed.isValid && typed.text.trim() !== "";
+  const isWrong = activeDraft && !activeDraft.isValid && activeDraft.text.trim() !== "";
   const unsignedKeyboard = decimals === 0 ? "number-pad" : "decimal-pad";
   return (
     <TextField
       {...field}
-      value={typed?.text ?? formatNumber(value, decimals)}
+      value={activeDraft?.text ?? formatNumber(value, decimals)}
       error={
         isWrong
           ? t(decimals === 0 ? "common.enterWholeNumber" : "common.enterNumber", limits)

@@ -50,7 +50,6 @@ export function IconSheet({ onPick, onClose }: { onPick(iconKey: string): void; 
         <SearchField label={t("icons.search")} value={query} onChange={search} />
       </Band>
       <Scroll gap="lg">
-        {" "}
         <Inline role="radiogroup" aria-label={t("icons.groupsLabel")}>
           {(["all", ...ICON_GROUPS] as const).map((name) => (
             <Chip

@@ -19,12 +19,12 @@ export function PrinterScreen() {
   const calibrations = useLibrary((state) => state.calibrations);
   if (!printer) return <NotFoundScreen />;
 
-  const own = calibrationsOf({ calibrations }, id).sort(
+  const printerCalibrations = calibrationsOf({ calibrations }, id).sort(
     (a, b) => Number(b.id === calibrationId) - Number(a.id === calibrationId),
   );
   const calibrate = (
     <Button
-      look={own.length === 0 ? "accent" : "plain"}
+      look={printerCalibrations.length === 0 ? "accent" : "plain"}
       icon={Crosshair}
       label={t("printers.calibrate")}
       onPress={() => goCalibrate(id)}
@@ -32,14 +32,14 @@ export function PrinterScreen() {
   );
   return (
     <Screen title={printer.name}>
-      {own.length === 0 ? (
+      {printerCalibrations.length === 0 ? (
         <EmptyState title={t("printers.notCalibrated")} body={t("printers.uncalibratedHint")}>
           {calibrate}
         </EmptyState>
       ) : (
         <>
           <Scroll>
-            {own.map((calibration) => (
+            {printerCalibrations.map((calibration) => (
               <CalibrationCard key={calibration.id} calibration={calibration} />
             ))}
           </Scroll>

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInput } from "react-native";
+import { Platform, type TextInput } from "react-native";
 import { Chip, ChipStrip } from "@/components/ui/choices";
 import { type FieldProps, type InputProps, TextField } from "@/components/ui/field";
 import { Column } from "@/components/ui/flow";
@@ -32,7 +32,7 @@ export function ContentField({ isNew, offer, ...field }: ContentFieldProps) {
 
   // iOS applies selectTextOnFocus to the focus() command but not to autoFocus.
   useEffect(() => {
-    if (isNew) inputRef.current?.focus();
+    if (isNew && Platform.OS === "ios") inputRef.current?.focus();
   }, [isNew]);
 
   function insertPlaceholder(name: string) {
@@ -52,6 +52,7 @@ export function ContentField({ isNew, offer, ...field }: ContentFieldProps) {
         {...field}
         maxLength={MAX_TEXT_LENGTH}
         ref={inputRef}
+        autoFocus={isNew && Platform.OS !== "ios"}
         selectTextOnFocus={value === sample}
         onSelectionChange={({ nativeEvent }) => {
           cursor.current = nativeEvent.selection;
