@@ -31,7 +31,7 @@ export function createSvgPainter(): SvgPainter {
       else if (mark.kind === "path") svg += pathElement(mark, transformAttribute(IDENTITY, dx, dy));
       else if (mark.kind === "image") svg += imageElement(mark, dx, dy);
       else if (mark.repeated) svg += repeatElement(mark, dx, dy);
-      else svg += groupElement(mark, dx, dy);
+      else svg += serializeGroup(mark, dx, dy);
     }
     return svg;
   }
@@ -44,16 +44,20 @@ export function createSvgPainter(): SvgPainter {
   }
 
   function repeatElement(group: GroupMark, dx: number, dy: number): string {
-    const id = defined.get(group) ?? define(group, "g", groupElement(group, 0, 0));
+    const id = defined.get(group) ?? define(group, "g", serializeGroup(group, 0, 0));
     return `<use href="#${id}"${transformAttribute(IDENTITY, dx, dy)}/>`;
   }
 
-  function groupElement(
+  function serializeGroup(
     { marks, transform = IDENTITY, clip }: GroupMark,
     dx: number,
     dy: number,
   ): string {
     if (!clip && onlyMoves(transform)) return paint(marks, dx + transform[4], dy + transform[5]);
+    // A single path takes the transform itself, which saves Chromium one element per barcode.
+    if (!clip && marks.length === 1 && marks[0]?.kind === "path") {
+      return pathElement(marks[0], transformAttribute(transform, dx, dy));
+    }
     const clipId = clip && (defined.get(clip) ?? define(clip, "clipPath", `<path d="${clip}"/>`));
     const clipping = clipId ? ` clip-path="url(#${clipId})"` : "";
     return `<g${transformAttribute(transform, dx, dy)}${clipping}>${paint(marks)}</g>`;
@@ -98,7 +102,8 @@ function roundScale(scale: number): number {
 
 function pathElement({ d, fill = "none", stroke }: PathMark, transform: string): string {
   let attributes = fill === INKS.black ? transform : `${transform} fill="${fill}"`;
-  if (stroke) attributes += ` stroke="${stroke.color}" stroke-width="${round3(stroke.width)}"`;
+  if (stroke) attributes += ` stroke="${stroke.color}"`;
+  if (stroke && stroke.width !== 1) attributes += ` stroke-width="${round3(stroke.width)}"`;
   if (stroke?.round) attributes += ` stroke-linecap="round" stroke-linejoin="round"`;
   return `<path d="${d}"${attributes}/>`;
 }
