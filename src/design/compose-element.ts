@@ -161,7 +161,8 @@ function compileBarcodeElement(
   measure: MeasureText,
 ): (values: Values) => Part {
   const { symbology, showText, wMm: width, hMm: height } = element;
-  const fill = compileText(element.value);
+  // Scanning software may read the fields by position.
+  const fill = compileText(element.value, { keepSeparators: true });
   const slots = placeholdersIn(element.value).map((name) => ({ name, key: keyOf(name) }));
   return (values) => {
     let value = removeDigitSeparators(symbology, fill(values.placeholder));

@@ -27,28 +27,50 @@ interface Slot {
   after: string;
 }
 
+interface CompiledLine {
+  lead: string;
+  slots: Slot[];
+}
+
 /**
  * Parses `text` once and returns a function that fills it for one label. Values are never parsed as
- * placeholders, and a line that its placeholders leave blank is dropped.
+ * placeholders, and a line that its placeholders leave blank is dropped. Unless `keepSeparators` is
+ * set, an empty value also removes the comma or space next to it.
  */
-export function compileText(text: string): (valueOf: ValueOf) => string {
+export function compileText(
+  text: string,
+  { keepSeparators = false } = {},
+): (valueOf: ValueOf) => string {
   const lines = text.split("\n").map(compileLine);
   return (valueOf) => {
-    const filled: string[] = [];
-    for (const { lead, slots } of lines) {
-      let line = lead;
-      let endsWithEmptyValue = false;
-      for (const { key, typed, after } of slots) {
-        const value = valueOf(key) ?? typed;
-        if (value === "" && after.startsWith(",") && !line.endsWith(", ")) line = line.trimEnd();
-        line += value === "" ? trimLeadingSeparator(after, line) : value + after;
-        endsWithEmptyValue = value === "" && after === "";
-      }
-      if (endsWithEmptyValue) line = line.replace(/, ?$/, "");
-      if (slots.length === 0 || line.trim() !== "") filled.push(line);
+    const filledLines: string[] = [];
+    for (const line of lines) {
+      const filled = fillLine(line, valueOf, keepSeparators);
+      if (line.slots.length === 0 || filled.trim() !== "") filledLines.push(filled);
     }
-    return filled.join("\n");
+    return filledLines.join("\n");
   };
+}
+
+function fillLine(
+  { lead, slots }: CompiledLine,
+  valueOf: ValueOf,
+  keepSeparators: boolean,
+): string {
+  let line = lead;
+  let endsWithEmptyValue = false;
+  for (const { key, typed, after } of slots) {
+    const value = valueOf(key) ?? typed;
+    if (value !== "" || keepSeparators) {
+      line += value + after;
+      endsWithEmptyValue = false;
+      continue;
+    }
+    if (after.startsWith(",") && !line.endsWith(", ")) line = line.trimEnd();
+    line += trimLeadingSeparator(after, line);
+    endsWithEmptyValue = after === "";
+  }
+  return endsWithEmptyValue ? line.replace(/, ?$/, "") : line;
 }
 
 /**
@@ -60,7 +82,7 @@ function trimLeadingSeparator(literal: string, line: string): string {
   return line.endsWith(" ") && literal.startsWith(" ") ? literal.slice(1) : literal;
 }
 
-function compileLine(line: string): { lead: string; slots: Slot[] } {
+function compileLine(line: string): CompiledLine {
   const [lead = "", ...rest] = line.split(PLACEHOLDER);
   const slots = rest.flatMap((name, index) =>
     index % 2 === 0

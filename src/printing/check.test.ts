@@ -153,6 +153,11 @@ describe("barcodes", () => {
     });
   });
 
+  test("an empty field keeps its commas in a barcode", async () => {
+    const elements = [barcode("CODE128", "{a},{b},{c}")];
+    expect((await check(project({ elements }), "a,b,c\n,X,")).lines).toEqual([[",X,"]]);
+  });
+
   test("spaces and hyphens between the digits of an EAN are ignored", async () => {
     const { labels } = await check(coded("EAN13"), "code\n4 006381 333931\n978-0-306-40615-7");
     expect(labels).toHaveLength(2);

@@ -51,3 +51,9 @@ test.each([
   const elements = fillTemplate("price", ["Name", "Code"], ["Tea", value]);
   expect(elements.at(-1).symbology).toBe(expectedSymbology);
 });
+
+test("an address column that only a late row uses is still suggested", () => {
+  const rows = Array.from({ length: 100 }, (_, index) => ["Ada", "Quay", index === 99 ? "3" : ""]);
+  const { design, fill } = project({ fill: listFill([["Name", "Street", "Flat"], ...rows]) });
+  expect([...suggestAssignments(design, fill.list).values()]).toEqual([[0, 1, 2]]);
+});

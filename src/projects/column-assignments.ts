@@ -4,7 +4,7 @@ import type { Design, Element, ElementOf } from "@/design/schema";
 import { findColumns, formatPlaceholders } from "@/fill/column-roles";
 import { keyOf } from "@/fill/placeholders";
 import type { List } from "@/fill/schema";
-import { EDGE_LINES, linesWithContent } from "@/fill/table-shape";
+import { linesWithContent } from "@/fill/table-shape";
 
 /** Keeps the placeholders within the label and `MAX_TEXT_LENGTH`. */
 export const MAX_COLUMNS_PER_TEXT = 20;
@@ -24,10 +24,7 @@ export function isFillable(element: Element): element is FillableElement {
 
 /** Guesses from headers and sample text which columns belong in which elements of `design`. */
 export function suggestAssignments(design: Design, list: List): ColumnAssignments {
-  const sampleRows = linesWithContent(list.rows, 0, EDGE_LINES);
-  const headers = list.headers.filter(
-    (header, index) => header !== list.qtyColumn && sampleRows.some(({ cells }) => cells[index]),
-  );
+  const headers = getNonEmptyColumns(list).filter((header) => header !== list.qtyColumn);
   const texts = design.elements
     .filter((element) => element.kind === "text")
     .sort((a, b) => b.sizePt - a.sizePt);
@@ -75,6 +72,16 @@ export function suggestAssignments(design: Design, list: List): ColumnAssignment
     );
   }
   return assignments;
+}
+
+function getNonEmptyColumns({ headers, rows }: List): string[] {
+  const hasValue = headers.map(() => false);
+  for (const cells of rows) {
+    for (let index = 0; index < cells.length; index++) {
+      if (cells[index] !== "") hasValue[index] = true;
+    }
+  }
+  return headers.filter((_, index) => hasValue[index]);
 }
 
 /** Returns `design` with the content of each assigned element replaced by placeholders. */
