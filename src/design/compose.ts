@@ -11,6 +11,7 @@ import {
   getLineBoxes,
   isOutsideLabelBox,
   overlapsBarcode,
+  type StackedElement,
 } from "./position-check";
 import type { Design, Element } from "./schema";
 
@@ -94,11 +95,11 @@ export function composeElements(design: Design, scene: Scene, values: Values): C
 function prepareElements(design: Design, scene: Scene): PreparedElement[] {
   const ordered = backToFront(design);
   return ordered.map((element, zIndex) => {
+    const stacked = { element, below: ordered.slice(0, zIndex), above: ordered.slice(zIndex + 1) };
     const transform = turnInto(footprint(element), element.rotation);
     // A white background keeps a barcode and its quiet zone clear of the elements below it.
     const needsBackground =
-      element.kind === "barcode" &&
-      ordered.slice(0, zIndex).some((below) => overlapsBarcode(below, element));
+      element.kind === "barcode" && stacked.below.some((other) => overlapsBarcode(other, element));
     const box = { x: 0, y: 0, width: element.wMm, height: element.hMm };
     const background: Mark = { kind: "path", d: rectPath(box), fill: PAPER };
 
@@ -108,23 +109,24 @@ function prepareElements(design: Design, scene: Scene): PreparedElement[] {
       return { kind: "group", transform, marks: hasBackground ? [background, ...marks] : marks };
     }
 
-    return { element, draw, ...addPositionCheck(design, element, partMaker(element, scene)) };
+    return { element, draw, ...addPositionCheck(design, stacked, partMaker(element, scene)) };
   });
 }
 
 /** A text whose box has position flaws is checked again for each label, by its actual lines. */
 function addPositionCheck(
   design: Design,
-  element: Element,
+  stacked: StackedElement,
   makePart: (values: Values) => Part,
 ): Pick<PreparedElement, "makePart" | "flaws"> {
-  const boxFlaws = findPositionFlaws(design, element);
+  const { element } = stacked;
+  const boxFlaws = findPositionFlaws(design, stacked);
   if (boxFlaws.length === 0 || !("sizePt" in element)) return { makePart, flaws: boxFlaws };
   return {
     flaws: [],
     makePart(values) {
       const part = makePart(values);
-      const lineFlaws = findPositionFlaws(design, element, getLineBoxes(element, part.marks()));
+      const lineFlaws = findPositionFlaws(design, stacked, getLineBoxes(element, part.marks()));
       return { ...part, flaws: [...part.flaws, ...lineFlaws] };
     },
   };

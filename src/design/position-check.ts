@@ -1,7 +1,7 @@
 import { type Box, encloses, inset, overlapArea, turnInto } from "@/drawing/geometry";
 import type { Mark } from "@/drawing/marks";
 import type { Flaw } from "./compose-element";
-import { backToFront, footprint, labelBox } from "./footprint";
+import { footprint, labelBox } from "./footprint";
 import type { Design, Element } from "./schema";
 
 /** Overlaps up to this depth are ignored, so that snapped edges cause no warning. */
@@ -10,17 +10,22 @@ const TOLERANCE_MM = 0.1;
 const ASCENT = 0.75;
 const DESCENT = 0.2;
 
+/** An element with the elements that are drawn before and after it. */
+export interface StackedElement {
+  element: Element;
+  below: readonly Element[];
+  above: readonly Element[];
+}
+
 /**
  * Returns the flaws caused by the position of `element`. `printedBoxes` are the areas that it
  * prints in, which for text are smaller than its footprint.
  */
 export function findPositionFlaws(
   design: Design,
-  element: Element,
+  { element, below, above }: StackedElement,
   printedBoxes: readonly Box[] = [footprint(element)],
 ): Flaw[] {
-  const ordered = backToFront(design);
-  const zIndex = ordered.indexOf(element);
   const isOverlappedBarcode = (other: Element) =>
     other.kind === "barcode" && printedBoxes.some((box) => overlapsBarcode(element, other, box));
   const isTextOrIcon = "sizePt" in element || element.kind === "icon";
@@ -29,8 +34,8 @@ export function findPositionFlaws(
   if (printedBoxes.some((box) => isClippedByLabel(design, element, box))) {
     flaws.push({ kind: "off-label" });
   }
-  if (ordered.slice(0, zIndex).some(isOverlappedBarcode)) flaws.push({ kind: "covered-barcode" });
-  if (isTextOrIcon && ordered.slice(zIndex + 1).some(isOverlappedBarcode)) {
+  if (below.some(isOverlappedBarcode)) flaws.push({ kind: "covered-barcode" });
+  if (isTextOrIcon && above.some(isOverlappedBarcode)) {
     flaws.push({ kind: "hidden-by-barcode" });
   }
   return flaws;

@@ -1,8 +1,7 @@
-import { boxOf, encloses, inset, type Size } from "@/drawing/geometry";
+import type { Size } from "@/drawing/geometry";
 import { footprint } from "./footprint";
+import { isOutsideLabelBox } from "./position-check";
 import { type Design, type Element, MAX_PREVIOUS_SIZES } from "./schema";
-
-const EDGE_TOLERANCE_MM = 0.1;
 
 /**
  * Scales every element by one factor, so that the old label fits centred in `size`. Returning to a
@@ -13,8 +12,10 @@ export function rescaleDesign(design: Design, size: Size): Design {
   const previous = design.previousSizes.find((candidate) => hasSize(candidate, size));
   if (previous) {
     const restored = scaleDesign(design, size, 1 / previous.scale);
-    const bounds = inset(boxOf(size), -EDGE_TOLERANCE_MM);
-    if (restored.elements.every((element) => encloses(bounds, footprint(element)))) return restored;
+    const overflows = restored.elements.some((element) =>
+      isOutsideLabelBox(restored, footprint(element)),
+    );
+    if (!overflows) return restored;
   }
   const factor = Math.min(size.width / design.widthMm, size.height / design.heightMm);
   return scaleDesign(design, size, factor);
