@@ -104,7 +104,9 @@ test("when the keyboard takes half the screen, the label and the focused field s
   await expect(app.field("Height (mm)")).toBeInViewport({ ratio: 1 });
   const canvas = await page.getByRole("img", { name: /^The label, / }).boundingBox();
   expect(canvas.height).toBeGreaterThan(120);
-  expect(canvas.y + canvas.height).toBeLessThanOrEqual((await app.button("Done").boundingBox()).y);
+  // The panel's height is animated, so its header reaches its final position later.
+  const getHeaderTop = async () => (await app.button("Done").boundingBox()).y;
+  await expect.poll(getHeaderTop).toBeGreaterThanOrEqual(canvas.y + canvas.height);
 });
 
 test("icons are found by synonym and by group", async ({ app }) => {
